@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { getDocumentPath, isReadableBy, type DocumentKey } from '../documentKeys';
+import type { AnyDocument, Profile, Visit } from '../documents';
+import { planBalanceMutation } from './balancePlans';
+import { balanceMutationSchema, type BalanceMutation } from './mutation';
+import {
+  planRejection,
+  type DocumentReader,
+  type MutationPlan,
+  type RejectionCode,
+} from './plan';
+import { getNextCopyId } from './visitPlans';
+
+export const MAX_BALANCE_BATCH_SIZE = 25;
+
+export const balanceRequestSchema = z.object({
+  mutations: z.array(balanceMutationSchema).min(1).max(MAX_BALANCE_BATCH_SIZE),
+});
+
+export type BalanceRequest = z.infer<typeof balanceRequestSchema>;
+
+export type MutationResult =
+  | { outcome: 'applied' }
+  | { outcome: 'rejected'; code: RejectionCode }
+  /** Not attempted, because an earlier mutation of the same customer was rejected. */
+  | { outcome: 'blocked' };
+
+/** A document as the server holds it. Null means deleted or no longer readable by the caller. */
+export interface ServerRead {
+  key: DocumentKey;
+  document: AnyDocument | null;
+}
+
+export interface BalanceResponse {
+  /** One result for each mutation of the request, in its order. */
+  results: MutationResult[];
+  /** The documents that the mutations depend on, read after the last commit. */
+  reads: ServerRead[];
+}
+
+/** Database access that bypasses the security rules. */
+export interface AdminDatabase {
+  /** Computes a plan and commits its writes in one transaction. */
+  commitPlan(computePlan: (read: DocumentReader) => Promise<MutationPlan>): Promise<MutationPlan>;
+  /** Leaves malformed documents out of the result. */
+  readDocuments(keys: DocumentKey[]): Promise<ServerRead[]>;
+}
+
+async function readVisitChain(read: DocumentReader, visitId: string | null): Promise<Visit[]> {
+  const chain: Visit[] = [];
+  for (let id = visitId; id; id = getNextCopyId(chain)) {
+    const visit = await read({ collection: 'visits', id });
+    if (!visit) {
+      break;
+    }
+    chain.push(visit);
+  }
+  return chain;
+}
+
+async function planAuthorizedMutation(
+  read: DocumentReader,
+  profile: Profile,
+  mutation: BalanceMutation,
+): Promise<MutationPlan> {
+  const [customer, visitChain, payment] = await Promise.all([
+    read({ collection: 'customers', id: mutation.payload.customer_id }),
+    readVisitChain(read, mutation.payload.visit_id),
+    mutation.kind === 'recordPayment'
+      ? read({ collection: 'payments', id: mutation.payload.payment_id })
+      : undefined,
+  ]);
+  if (!visitChain.every(visit => isReadableBy(profile, 'visits', visit))) {
+    return planRejection('visit_unavailable');
+  }
+  if (customer && !isReadableBy(profile, 'customers', customer)) {
+    return planRejection('customer_unavailable');
+  }
+  if (payment && payment.customer_id !== mutation.payload.customer_id) {
+    return planRejection('invalid_argument');
+  }
+  return planBalanceMutation({ profile, customer, visitChain, payment }, mutation);
+}
+
+/**
+ * Applies each mutation in a transaction of its own, on behalf of `profile`. One customer's
+ * mutations run in request order; different customers share no document and run concurrently.
+ */
+export async function applyBalanceBatch(
+  database: AdminDatabase,
+  profile: Profile,
+  mutations: BalanceMutation[],
+): Promise<BalanceResponse> {
+  const readKeys = new Map<string, DocumentKey>();
+  const lastResultByCustomer = new Map<string, Promise<MutationResult>>();
+
+  async function applyMutation(
+    mutation: BalanceMutation,
+    previousResult: Promise<MutationResult> | undefined,
+  ): Promise<MutationResult> {
+    if (previousResult && (await previousResult).outcome !== 'applied') {
+      return { outcome: 'blocked' };
+    }
+    const plan = await database.commitPlan(read => {
+      const readAndTrack: DocumentReader = key => {
+        readKeys.set(getDocumentPath(key), key);
+        return read(key);
+      };
+      return planAuthorizedMutation(readAndTrack, profile, mutation);
+    });
+    return plan.outcome === 'rejected' ? plan : { outcome: 'applied' };
+  }
+
+  const results = await Promise.all(
+    mutations.map(mutation => {
+      const customerId = mutation.payload.customer_id;
+      const result = applyMutation(mutation, lastResultByCustomer.get(customerId));
+      lastResultByCustomer.set(customerId, result);
+      return result;
+    }),
+  );
+  const reads = await database.readDocuments([...readKeys.values()]);
+  return {
+    results,
+    reads: reads.map(({ key, document }) => ({
+      key,
+      document: document && isReadableBy(profile, key.collection, document) ? document : null,
+    })),
+  };
+}

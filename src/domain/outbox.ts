@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { getDocumentPath } from './documentKeys';
+import { mutationSchema, type MutationKind, type MutationOf } from './mutations/mutation';
+import { getMutationKeys } from './mutations/mutationKeys';
+import { rejectionCodeSchema } from './mutations/plan';
+import { epochMsSchema, idSchema } from './schemas';
+
+const itemFieldsSchema = z.object({
+  id: idSchema,
+  /** Shared by the items of one tap, which are stored under one key. */
+  action_id: idSchema,
+  /** Send order. A counter, because the phone's clock can move backwards. */
+  sequence: z.int(),
+  created_at: epochMsSchema,
+  /** An acknowledged item stays in the replay until a later server read is in the cache. */
+  status: z.enum(['pending', 'failed', 'acknowledged']),
+  attempts: z.int(),
+  last_error: z.union([rejectionCodeSchema, z.literal('unreachable')]).nullable(),
+});
+
+export const outboxItemSchema = itemFieldsSchema.and(mutationSchema);
+
+export type OutboxItem<K extends MutationKind = MutationKind> = z.infer<typeof itemFieldsSchema> &
+  MutationOf<K>;
+
+/** Maps the id of each blocked item to the failed item that it waits behind. */
+export function findBlockers(items: readonly OutboxItem[]): ReadonlyMap<string, OutboxItem> {
+  const blockerByItemId = new Map<string, OutboxItem>();
+  const blockerByPath = new Map<string, OutboxItem>();
+  for (const item of items) {
+    const isUnaffected = item.status === 'pending' && blockerByPath.size === 0;
+    if (item.status === 'acknowledged' || isUnaffected) {
+      continue;
+    }
+    const paths = getMutationKeys(item).map(getDocumentPath);
+    const blocker = paths.map(path => blockerByPath.get(path)).find(Boolean);
+    if (blocker) {
+      blockerByItemId.set(item.id, blocker);
+    }
+    // A photo waits for its job, but nothing waits for a photo.
+    if ((blocker || item.status === 'failed') && item.kind !== 'uploadPhoto') {
+      paths.forEach(path => blockerByPath.set(path, blocker ?? item));
+    }
+  }
+  return blockerByItemId;
+}
