@@ -1,9 +1,10 @@
 import type { DocumentKey } from '../domain/documentKeys';
 import type { AnyDocument, Profile } from '../domain/documents';
-import type { BalanceResponse, ServerRead } from '../domain/mutations/balanceBatch';
+import type { BalanceResponse } from '../domain/mutations/balanceBatch';
 import type { BalanceMutation } from '../domain/mutations/mutation';
-import type { DocumentReader, MutationPlan } from '../domain/mutations/plan';
+import type { MutationPlan, PlanComputation } from '../domain/mutations/plan';
 import type { DocumentQuery } from '../domain/queries';
+import type { ServerRead } from '../domain/serverData';
 
 export type Unsubscribe = () => void;
 
@@ -52,7 +53,7 @@ export interface AccountApi {
   /** Reads from the server, leaving malformed documents out. */
   fetchDocuments(keys: DocumentKey[]): Promise<ServerRead[]>;
   /** Computes a plan and commits its writes in one transaction. */
-  commitPlan(computePlan: (read: DocumentReader) => Promise<MutationPlan>): Promise<MutationPlan>;
+  commitPlan(computePlan: PlanComputation): Promise<MutationPlan>;
   applyBalanceMutations(mutations: BalanceMutation[]): Promise<BalanceResponse>;
   /** Reopens the listeners' connection without waiting for the SDK's backoff. */
   restartConnection(): Promise<void>;

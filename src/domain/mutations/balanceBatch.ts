@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { getDocumentPath, isReadableBy, type DocumentKey } from '../documentKeys';
-import type { AnyDocument, Profile, Visit } from '../documents';
+import type { Profile, Visit } from '../documents';
+import type { ServerRead } from '../serverData';
 import { planBalanceMutation } from './balancePlans';
 import { balanceMutationSchema, type BalanceMutation } from './mutation';
 import {
   planRejection,
+  toMutationResult,
   type DocumentReader,
   type MutationPlan,
-  type RejectionCode,
+  type MutationResult,
+  type PlanComputation,
 } from './plan';
 import { getNextCopyId } from './visitPlans';
 
@@ -19,18 +22,6 @@ export const balanceRequestSchema = z.object({
 
 export type BalanceRequest = z.infer<typeof balanceRequestSchema>;
 
-export type MutationResult =
-  | { outcome: 'applied' }
-  | { outcome: 'rejected'; code: RejectionCode }
-  /** Not attempted, because an earlier mutation of the same customer was rejected. */
-  | { outcome: 'blocked' };
-
-/** A document as the server holds it. Null means deleted or no longer readable by the caller. */
-export interface ServerRead {
-  key: DocumentKey;
-  document: AnyDocument | null;
-}
-
 export interface BalanceResponse {
   /** One result for each mutation of the request, in its order. */
   results: MutationResult[];
@@ -41,7 +32,7 @@ export interface BalanceResponse {
 /** Database access that bypasses the security rules. */
 export interface AdminDatabase {
   /** Computes a plan and commits its writes in one transaction. */
-  commitPlan(computePlan: (read: DocumentReader) => Promise<MutationPlan>): Promise<MutationPlan>;
+  commitPlan(computePlan: PlanComputation): Promise<MutationPlan>;
   /** Leaves malformed documents out of the result. */
   readDocuments(keys: DocumentKey[]): Promise<ServerRead[]>;
 }
@@ -108,7 +99,7 @@ export async function applyBalanceBatch(
       };
       return planAuthorizedMutation(readAndTrack, profile, mutation);
     });
-    return plan.outcome === 'rejected' ? plan : { outcome: 'applied' };
+    return toMutationResult(plan);
   }
 
   const results = await Promise.all(

@@ -46,13 +46,14 @@ export type DocumentReader = <C extends CollectionName>(
   key: DocumentKey<C>,
 ) => Promise<DocumentTypes[C] | undefined>;
 
-/** A final refusal by the server. Any other error of a send is transient. */
-export class RejectionError extends Error {
-  readonly code: RejectionCode;
+export type PlanComputation = (read: DocumentReader) => Promise<MutationPlan>;
 
-  constructor(code: RejectionCode) {
-    super(`The mutation was rejected with code ${code}`);
-    this.name = 'RejectionError';
-    this.code = code;
-  }
+export type MutationResult =
+  | { outcome: 'applied' }
+  | { outcome: 'rejected'; code: RejectionCode }
+  /** Not attempted, because an earlier mutation of the same customer was rejected. */
+  | { outcome: 'blocked' };
+
+export function toMutationResult(committedPlan: MutationPlan): MutationResult {
+  return committedPlan.outcome === 'rejected' ? committedPlan : { outcome: 'applied' };
 }

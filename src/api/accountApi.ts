@@ -1,0 +1,31 @@
+import type { Profile } from '../domain/documents';
+import type { AccountApi } from '../services/backend';
+import type { FirebaseClients } from './firebaseBackend';
+import { restartConnection, subscribeToQuery } from './listeners';
+import { fetchDocuments, fetchQuery } from './reads';
+import { applyBalanceMutations, commitPlan } from './writes';
+
+export function createAccountApi(
+  { auth, firestore, functions }: FirebaseClients,
+  profile: Profile,
+): AccountApi {
+  /** The SDK attaches the current user's token, which must never carry another account's work. */
+  async function runAsAccount<T>(request: () => Promise<T>): Promise<T> {
+    await auth.authStateReady();
+    const currentUid = auth.currentUser?.uid;
+    if (currentUid !== profile.id) {
+      throw new Error(`The request needs uid ${profile.id}, but the current uid is ${currentUid}`);
+    }
+    return request();
+  }
+
+  return {
+    subscribeToQuery: (query, observer) => subscribeToQuery(firestore, profile, query, observer),
+    fetchQuery: query => runAsAccount(() => fetchQuery(firestore, profile, query)),
+    fetchDocuments: keys => runAsAccount(() => fetchDocuments(firestore, profile, keys)),
+    commitPlan: computePlan => runAsAccount(() => commitPlan(firestore, profile, computePlan)),
+    applyBalanceMutations: mutations =>
+      runAsAccount(() => applyBalanceMutations(functions, mutations)),
+    restartConnection: () => restartConnection(firestore),
+  };
+}

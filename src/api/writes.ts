@@ -1,0 +1,113 @@
+import {
+  doc,
+  runTransaction,
+  serverTimestamp,
+  Timestamp,
+  type Firestore,
+} from 'firebase/firestore';
+import { httpsCallable, type Functions } from 'firebase/functions';
+import { getDocumentPath } from '../domain/documentKeys';
+import type { Profile } from '../domain/documents';
+import { toFirestoreData, type TimestampFactory } from '../domain/documentWrites';
+import type { BalanceRequest, BalanceResponse } from '../domain/mutations/balanceBatch';
+import type { BalanceMutation } from '../domain/mutations/mutation';
+import {
+  getWrites,
+  planRejection,
+  type MutationPlan,
+  type PlanComputation,
+  type RejectionCode,
+} from '../domain/mutations/plan';
+import { planFromServerData } from '../domain/serverData';
+import { getErrorCode, isPermissionDenied } from './firebaseErrors';
+import { fetchData } from './reads';
+
+const CLIENT_TIMESTAMPS: TimestampFactory = {
+  fromMillis: epochMs => Timestamp.fromMillis(epochMs),
+  serverTimestamp,
+};
+
+function runPlanTransaction(
+  firestore: Firestore,
+  computePlan: PlanComputation,
+): Promise<MutationPlan> {
+  return runTransaction(
+    firestore,
+    async transaction => {
+      const plan = await planFromServerData(computePlan, async key => {
+        const snapshot = await transaction.get(doc(firestore, getDocumentPath(key)));
+        return snapshot.data();
+      });
+      for (const write of getWrites(plan)) {
+        const reference = doc(firestore, getDocumentPath(write));
+        const data = toFirestoreData(write.fields, CLIENT_TIMESTAMPS);
+        if (write.operation === 'create') {
+          transaction.set(reference, data);
+        } else {
+          transaction.update(reference, data);
+        }
+      }
+      return plan;
+    },
+    // The outbox retries, and unlike the SDK it can skip its backoff on reconnecting.
+    { maxAttempts: 1 },
+  );
+}
+
+function ignorePermissionDenied(error: unknown): null {
+  if (!isPermissionDenied(error)) {
+    throw error;
+  }
+  return null;
+}
+
+export async function commitPlan(
+  firestore: Firestore,
+  profile: Profile,
+  computePlan: PlanComputation,
+): Promise<MutationPlan> {
+  const plan = await runPlanTransaction(firestore, computePlan).catch(ignorePermissionDenied);
+  if (plan) {
+    return plan;
+  }
+  // The rules also deny a document that was reassigned, or that changed during the transaction.
+  // Planning again from plain reads finds the precise outcome in those cases.
+  const currentPlan = await planFromServerData(computePlan, key =>
+    fetchData(firestore, profile, key),
+  ).catch(ignorePermissionDenied);
+  return currentPlan && currentPlan.outcome !== 'write'
+    ? currentPlan
+    : planRejection('permission_denied');
+}
+
+/** `unauthenticated` is transient, because a failed token refresh causes it too. */
+function getCallRejectionCode(error: unknown): RejectionCode | null {
+  switch (getErrorCode(error)) {
+    case 'functions/permission-denied':
+      return 'permission_denied';
+    case 'functions/invalid-argument':
+      return 'invalid_argument';
+    default:
+      return null;
+  }
+}
+
+export async function applyBalanceMutations(
+  functions: Functions,
+  mutations: BalanceMutation[],
+): Promise<BalanceResponse> {
+  const callFunction = httpsCallable<BalanceRequest, BalanceResponse>(
+    functions,
+    'applyBalanceMutations',
+  );
+  try {
+    const { data } = await callFunction({ mutations });
+    return data;
+  } catch (error) {
+    const code = getCallRejectionCode(error);
+    if (!code) {
+      throw error;
+    }
+    return { results: mutations.map(() => ({ outcome: 'rejected', code })), reads: [] };
+  }
+}
