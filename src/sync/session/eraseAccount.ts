@@ -1,0 +1,32 @@
+import { Outbox, OUTBOX_KEY_PREFIX } from '../outbox/Outbox';
+import { AccountStorage } from '../storage/AccountStorage';
+import type { SyncServices } from '../SyncEngine';
+
+/**
+ * Removes an account's data from the phone. Without a MediaStore the phone holds the only copy of
+ * each submitted photo, so the photos of completed jobs stay queued for that account.
+ */
+export async function eraseAccount(services: SyncServices, uid: string): Promise<void> {
+  const storage = new AccountStorage(services.storage, uid);
+  const storedValues = await storage.readValues();
+  const outbox = new Outbox(storage, storedValues);
+
+  const lostActionIds = outbox.items
+    .filter(item => item.kind === 'completeJob' && item.status !== 'acknowledged')
+    .map(item => item.action_id);
+  const retainedItems = outbox.items
+    .filter(item => item.kind === 'uploadPhoto')
+    .filter(item => !services.mediaStore && !lostActionIds.includes(item.action_id));
+  const retainedKeys = new Set(retainedItems.map(item => OUTBOX_KEY_PREFIX + item.action_id));
+  const retainedPhotoIds = new Set(retainedItems.map(item => item.payload.photo.id));
+
+  await outbox.removeItems(outbox.items.filter(item => item.kind === 'completeJob'));
+  await storage.removeValues([...storedValues.keys()].filter(key => !retainedKeys.has(key)));
+
+  const photoIds = await services.photoFiles.listPhotoIds(uid);
+  await Promise.all(
+    photoIds
+      .filter(id => !retainedPhotoIds.has(id))
+      .map(id => services.photoFiles.deletePhoto(uid, id)),
+  );
+}
