@@ -1,0 +1,47 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { SPACING } from '../../theme';
+import Button from './Button';
+import Dialog from './Dialog';
+import IconCircle from './IconCircle';
+import Stack from './Stack';
+import Text from './Text';
+
+interface DestructiveDialogProps {
+  title: string;
+  message: string;
+  cancelLabel: string;
+  confirmLabel: string;
+  onCancel: () => void;
+  onConfirm: () => unknown;
+}
+
+/** Confirms an action that loses data. The safe choice is the filled button. */
+export default function DestructiveDialog({
+  title,
+  message,
+  cancelLabel,
+  confirmLabel,
+  onCancel,
+  onConfirm,
+}: DestructiveDialogProps): ReactElement {
+  return (
+    <Dialog label={title} onClose={onCancel}>
+      <Stack align="center">
+        <IconCircle icon={TriangleAlert} variant="danger" size={48} />
+      </Stack>
+      <Stack gap={6}>
+        <Text variant="heading" align="center" role="heading">
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {message}
+        </Text>
+      </Stack>
+      <Stack gap={SPACING.controlGap}>
+        <Button label={cancelLabel} onPress={onCancel} />
+        <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+      </Stack>
+    </Dialog>
+  );
+}
