@@ -16,8 +16,8 @@ const ALLOWED_IMPORTS = {
   store: SHARED_LAYERS,
   api: SHARED_LAYERS,
   native: SHARED_LAYERS,
-  services: ['domain'],
-  utils: ['domain'],
+  services: SHARED_LAYERS,
+  utils: SHARED_LAYERS,
   domain: [],
 };
 
@@ -76,6 +76,10 @@ module.exports = [
       'typescript/explicit-function-return-type': ['error', { allowExpressions: true }],
       'typescript/no-non-null-assertion': 'error',
     },
+  },
+  {
+    files: ['tests/**/*.js'],
+    languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly' } },
   },
   ...Object.entries(ALLOWED_IMPORTS).map(buildLayerConfig),
 ];

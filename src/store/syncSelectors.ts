@@ -1,5 +1,6 @@
 import { createSelector } from 'reselect';
 import { getMutationKeys } from '../domain/mutations/mutationKeys';
+import { buildBaseQueries } from '../domain/queries';
 import type { AccountState } from './accountStore';
 
 /** `unavailable`: not on the phone, and no connection. `failed`: the server refused the query. */
@@ -42,6 +43,16 @@ export function selectDocumentSyncStatus(
   documentId: string,
 ): 'pending' | 'failed' | null {
   return selectSyncStatusByDocumentId(state).get(documentId) ?? null;
+}
+
+export const selectBaseQueryKeys = createSelector(
+  [(state: AccountState) => state.profile, (state: AccountState) => state.today],
+  (profile, today) => buildBaseQueries(profile, today).map(query => query.key),
+);
+
+/** True once the server has confirmed every permanently subscribed query. */
+export function selectIsCacheCurrent(state: AccountState): boolean {
+  return selectBaseQueryKeys(state).every(key => state.listenerStates.get(key) === 'live');
 }
 
 /** NetInfo can report a connection that carries no packets, so the listeners have a say too. */

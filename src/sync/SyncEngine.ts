@@ -126,7 +126,9 @@ export class SyncEngine {
     return this.retryNow();
   }
 
+  /** The system may kill a background app without notice, so nothing is left waiting on a timer. */
   handleBackground(): Promise<void> {
+    this.cache.requestSave();
     return this.actions.endUndoWindow();
   }
 

@@ -106,6 +106,13 @@ export class DocumentCache implements CacheContents {
     this.commitEdits(editor);
   }
 
+  /** Saves in the background, and retries if the storage write fails. */
+  requestSave(): void {
+    clearTimeout(this.saveTimer);
+    this.saveTimer = undefined;
+    this.saveLoop.requestRun();
+  }
+
   /** Resolves once everything in the cache at the time of the call is in storage. */
   saveNow(): Promise<void> {
     return this.runInOrder(() => this.cacheStorage.saveContents(this));
@@ -119,10 +126,7 @@ export class DocumentCache implements CacheContents {
   private commitEdits(editor: DocumentSetEditor): void {
     this.documents = editor.documents;
     this.cacheStorage.markChanged(editor.changedKeys, editor.documents);
-    this.saveTimer ??= setTimeout(() => {
-      this.saveTimer = undefined;
-      this.saveLoop.requestRun();
-    }, SAVE_DELAY_MS);
+    this.saveTimer ??= setTimeout(() => this.requestSave(), SAVE_DELAY_MS);
     this.onChange();
   }
 }

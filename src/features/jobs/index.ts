@@ -1,0 +1,3 @@
+export { default as CompleteJobScreen } from './screens/CompleteJobScreen';
+export { default as JobDetailScreen } from './screens/JobDetailScreen';
+export { default as JobsTodayScreen } from './screens/JobsTodayScreen';

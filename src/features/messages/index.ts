@@ -1,0 +1,2 @@
+export { default as MessageDetailScreen } from './screens/MessageDetailScreen';
+export { default as MessagesScreen } from './screens/MessagesScreen';
