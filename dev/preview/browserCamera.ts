@@ -1,0 +1,64 @@
+import {
+  PHOTO_JPEG_QUALITY,
+  PHOTO_MAX_SIDE_PX,
+  type Camera,
+  type PhotoPickResult,
+  type PickedPhoto,
+} from '../../src/services/device';
+import { SAMPLE_PHOTO_URIS } from '../data/samplePhotos';
+import { pickCyclic } from '../data/sampleValues';
+import type { DevSettingsStore } from '../fakes/devSettings';
+
+async function convertToJpeg(sourceUri: string): Promise<PickedPhoto> {
+  const image = new Image();
+  image.src = sourceUri;
+  await image.decode();
+
+  const scale = Math.min(PHOTO_MAX_SIDE_PX / Math.max(image.width, image.height), 1);
+  const width = Math.round(image.width * scale);
+  const height = Math.round(image.height * scale);
+  const canvas = new OffscreenCanvas(width, height);
+  canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
+  return { uri: URL.createObjectURL(jpeg), width, height };
+}
+
+async function convertPhotos(sourceUris: string[]): Promise<PhotoPickResult> {
+  const results = await Promise.allSettled(sourceUris.map(convertToJpeg));
+  const photos = results.filter(result => result.status === 'fulfilled').map(({ value }) => value);
+  return { outcome: 'picked', photos, unreadableCount: results.length - photos.length };
+}
+
+function chooseFiles(): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    multiple: true,
+  });
+  return new Promise(resolve => {
+    input.onchange = () => resolve([...(input.files ?? [])]);
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}
+
+/** The camera returns a sample picture, and the gallery is the browser's file chooser. */
+export function createBrowserCamera(settings: DevSettingsStore): Camera {
+  let nextSampleIndex = 0;
+  return {
+    isPermissionDenied: async () => settings.getState().isCameraDenied,
+    async takePhoto() {
+      if (settings.getState().isCameraDenied) {
+        return { outcome: 'permission_denied' };
+      }
+      return convertPhotos([pickCyclic(SAMPLE_PHOTO_URIS, nextSampleIndex++)]);
+    },
+    async pickFromGallery(maxCount) {
+      const files = await chooseFiles();
+      if (files.length === 0) {
+        return { outcome: 'cancelled' };
+      }
+      return convertPhotos(files.slice(0, maxCount).map(file => URL.createObjectURL(file)));
+    },
+  };
+}

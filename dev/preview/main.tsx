@@ -1,0 +1,22 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../src/App';
+import { createDevSettings } from '../fakes/devSettings';
+import { createBrowserServices } from './browserServices';
+import DevControls from './DevControls';
+import './setUpBrowser';
+import './preview.css';
+
+const SETTINGS_KEY = 'dev-settings';
+
+// Stored, so that reloading the page restarts the app while it is still offline.
+const settings = createDevSettings(JSON.parse(localStorage.getItem(SETTINGS_KEY) ?? '{}'));
+settings.subscribe(state => localStorage.setItem(SETTINGS_KEY, JSON.stringify(state)));
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <>
+    <main className="phone">
+      <App services={createBrowserServices(settings)} />
+    </main>
+    <DevControls settings={settings} />
+  </>,
+);

@@ -1,0 +1,9 @@
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  logLevel: 'warn',
+  plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
+  build: { outDir: '../../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 5000 },
+});

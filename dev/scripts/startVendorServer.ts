@@ -1,0 +1,3 @@
+import { startVendorServer } from '../server/vendorServer';
+
+startVendorServer();
