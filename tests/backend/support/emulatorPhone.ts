@@ -1,0 +1,49 @@
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { TEST_PASSWORD } from '../../../dev/data/testAccounts';
+import { connectToEmulators } from '../../../dev/emulatorBackend';
+import { FakePhone } from '../../../dev/harness/FakePhone';
+import { createFirebaseBackend } from '../../../src/api/firebaseBackend';
+import type { Profile } from '../../../src/domain/documents';
+import { selectIsCacheCurrent } from '../../../src/store/syncSelectors';
+import { generateId } from '../../../src/utils/ids';
+
+setLogLevel('silent');
+
+const cleanups: (() => Promise<void>)[] = [];
+
+afterEach(() => Promise.all(cleanups.splice(0).map(cleanUp => cleanUp())));
+
+export async function waitUntil(isSatisfied: () => unknown, timeoutMs = 30_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (!(await isSatisfied())) {
+    if (Date.now() > deadline) {
+      throw new Error(`Not satisfied within ${timeoutMs} ms: ${isSatisfied}`);
+    }
+    await sleep(25);
+  }
+}
+
+/** Waits until every item is either rejected, or applied and deleted from the outbox. */
+export function waitUntilFlushed(phone: FakePhone) {
+  return waitUntil(() => phone.getState().outbox.every(item => item.status === 'failed'));
+}
+
+/** A phone with in-memory storage, signed in to the emulators as the seeded `profile`. */
+export async function startEmulatorPhone(profile: Profile) {
+  const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: generateId() });
+  const phone = await FakePhone.startPhone({
+    scenario: { profile },
+    isSignedOut: true,
+    overrideServices: () => ({ backend: createFirebaseBackend(clients) }),
+  });
+  cleanups.push(async () => {
+    await phone.close();
+    await deleteApp(clients.auth.app);
+  });
+  await phone.sessionManager.signIn(profile.email, TEST_PASSWORD);
+  await waitUntil(() => selectIsCacheCurrent(phone.getState()));
+  return phone;
+}
