@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   sync: ['api', 'store', ...SHARED_LAYERS],
   store: SHARED_LAYERS,
   api: SHARED_LAYERS,
-  native: SHARED_LAYERS,
+  native: ['api', 'components', 'theme', ...SHARED_LAYERS],
   services: SHARED_LAYERS,
   utils: SHARED_LAYERS,
   domain: [],

@@ -1,0 +1,20 @@
+import { DEV_SERVER_HOST } from '@env';
+import { createFirebaseBackend } from '../src/api/firebaseBackend';
+import { authPersistence } from '../src/native/authPersistence';
+import { deviceServices } from '../src/native/deviceServices';
+import type { Services } from '../src/services/services';
+import { LOOPBACK_HOST } from './config';
+import { connectToEmulators } from './emulatorBackend';
+import { createDiskMediaStore } from './fakes/diskMediaStore';
+
+/** The services of a debug build: the real device, the Firebase emulators and fake vendors. */
+export function createDebugServices(): Services {
+  const host = DEV_SERVER_HOST ?? LOOPBACK_HOST;
+  return {
+    ...deviceServices,
+    backend: createFirebaseBackend(connectToEmulators({ persistence: authPersistence, host })),
+    paymentGateway: null,
+    mediaStore: createDiskMediaStore(host),
+    pushGateway: null,
+  };
+}

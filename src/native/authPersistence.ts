@@ -1,0 +1,4 @@
+import { getReactNativePersistence } from 'firebase/auth';
+import { storage } from './storage';
+
+export const authPersistence = getReactNativePersistence(storage);

@@ -1,0 +1,7 @@
+import { Linking } from 'react-native';
+import type { LinkOpener } from '../services/device';
+
+export const linkOpener: LinkOpener = {
+  openUrl: url => Linking.openURL(url),
+  openAppSettings: () => Linking.openSettings(),
+};
