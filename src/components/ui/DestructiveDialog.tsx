@@ -12,6 +12,8 @@ interface DestructiveDialogProps {
   message: string;
   cancelLabel: string;
   confirmLabel: string;
+  /** The confirmed action is running, and can no longer be cancelled. */
+  isConfirming?: boolean;
   onCancel: () => void;
   onConfirm: () => unknown;
 }
@@ -22,11 +24,18 @@ export default function DestructiveDialog({
   message,
   cancelLabel,
   confirmLabel,
+  isConfirming = false,
   onCancel,
   onConfirm,
 }: DestructiveDialogProps): ReactElement {
+  function handleClose(): void {
+    if (!isConfirming) {
+      onCancel();
+    }
+  }
+
   return (
-    <Dialog label={title} onClose={onCancel}>
+    <Dialog label={title} onClose={handleClose}>
       <Stack align="center">
         <IconCircle icon={TriangleAlert} variant="danger" size={48} />
       </Stack>
@@ -39,8 +48,13 @@ export default function DestructiveDialog({
         </Text>
       </Stack>
       <Stack gap={SPACING.controlGap}>
-        <Button label={cancelLabel} onPress={onCancel} />
-        <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+        <Button label={cancelLabel} isDisabled={isConfirming} onPress={onCancel} />
+        <Button
+          label={confirmLabel}
+          variant="danger"
+          isLoading={isConfirming}
+          onPress={onConfirm}
+        />
       </Stack>
     </Dialog>
   );
