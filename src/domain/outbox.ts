@@ -44,3 +44,17 @@ export function findBlockers(items: readonly OutboxItem[]): ReadonlyMap<string, 
   }
   return blockerByItemId;
 }
+
+/** `item` itself and, for a job completion, the photos that were submitted with it. */
+export function findItemsDiscardedWith(
+  items: readonly OutboxItem[],
+  item: OutboxItem,
+): OutboxItem[] {
+  return item.kind === 'completeJob'
+    ? items.filter(({ action_id }) => action_id === item.action_id)
+    : [item];
+}
+
+export function getOutboxPhotoIds(items: readonly OutboxItem[]): string[] {
+  return items.flatMap(item => (item.kind === 'uploadPhoto' ? [item.payload.photo.id] : []));
+}

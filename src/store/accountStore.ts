@@ -15,6 +15,8 @@ export interface AccountState {
   today: CalendarDate;
   /** The cached server documents with the outbox replayed over them. */
   documents: DocumentSet;
+  /** The server's documents alone, against which a rejected item would be resent. */
+  cachedDocuments: DocumentSet;
   /** In send order. */
   outbox: readonly OutboxItem[];
   records: LocalRecords;

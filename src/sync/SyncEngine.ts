@@ -29,7 +29,7 @@ export type SyncServices = Pick<
 
 type StoredState = Pick<
   AccountState,
-  'documents' | 'outbox' | 'records' | 'loadedQueryKeys' | 'lastSyncedAt'
+  'documents' | 'cachedDocuments' | 'outbox' | 'records' | 'loadedQueryKeys' | 'lastSyncedAt'
 >;
 
 /** Connects one account's storage, store and server. docs/architecture.md states its guarantees. */
@@ -80,7 +80,7 @@ export class SyncEngine {
     }));
 
     const { api, store, cache, outbox } = this;
-    this.actions = new ActionQueue(store, outbox, () => this.requestSend());
+    this.actions = new ActionQueue(store, outbox, services.photoFiles, () => this.requestSend());
     this.reconciler = new Reconciler(api, cache, outbox);
     this.subscriptions = new Subscriptions(api, store, cache, this.reconciler);
     const senders: Sender[] = [new MutationSender(api, store, cache, this.reconciler)];
@@ -136,6 +136,11 @@ export class SyncEngine {
     return this.subscriptions.addScreenQuery(query);
   }
 
+  /** Reads documents from the server into the cache. Rejects when the server is unreachable. */
+  refreshDocuments(keys: DocumentKey[]): Promise<void> {
+    return this.reconciler.readIntoCache(keys);
+  }
+
   /**
    * Sends the items that touch `keys`, then reads those documents from the server.
    * `blocked` means that one of the items is rejected or waits behind a rejected item.
@@ -157,6 +162,7 @@ export class SyncEngine {
   private getStoredState(): StoredState {
     return {
       documents: this.replay.getDocuments(this.cache.documents, this.outbox.items),
+      cachedDocuments: this.cache.documents,
       outbox: this.outbox.items,
       records: this.records.records,
       loadedQueryKeys: this.cache.loadedQueryKeys,

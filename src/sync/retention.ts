@@ -3,7 +3,7 @@ import { COLLECTION_NAMES } from '../domain/documents';
 import type { DocumentSet } from '../domain/documentSet';
 import type { JobDraft, LocalRecordKind } from '../domain/localRecords';
 import { getMutationKeys } from '../domain/mutations/mutationKeys';
-import type { OutboxItem } from '../domain/outbox';
+import { getOutboxPhotoIds, type OutboxItem } from '../domain/outbox';
 import { runQuery, type DocumentQuery } from '../domain/queries';
 import type { AccountState } from '../store/accountStore';
 
@@ -30,10 +30,6 @@ export function findUnusedDocuments(
       .filter(id => !usedIds.has(id))
       .map(id => ({ collection, id })),
   );
-}
-
-function getOutboxPhotoIds(outbox: readonly OutboxItem[]): string[] {
-  return outbox.flatMap(item => (item.kind === 'uploadPhoto' ? [item.payload.photo.id] : []));
 }
 
 /** True when the app stopped between storing a completion and deleting its draft. */

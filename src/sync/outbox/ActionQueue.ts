@@ -3,7 +3,8 @@ import { DocumentSetEditor } from '../../domain/documentSet';
 import { mutationSchema, type Mutation } from '../../domain/mutations/mutation';
 import type { MutationPlan, RejectionCode } from '../../domain/mutations/plan';
 import { planMutation } from '../../domain/mutations/replay';
-import type { OutboxItem } from '../../domain/outbox';
+import { findItemsDiscardedWith, getOutboxPhotoIds, type OutboxItem } from '../../domain/outbox';
+import type { PhotoFiles } from '../../services/device';
 import type { AccountStore } from '../../store/accountStore';
 import { generateId } from '../../utils/ids';
 import { UNDO_WINDOW_MS, type Timer } from '../timing';
@@ -27,6 +28,7 @@ export class ActionQueue {
   constructor(
     private readonly store: AccountStore,
     private readonly outbox: Outbox,
+    private readonly photoFiles: PhotoFiles,
     private readonly requestSend: () => void,
   ) {}
 
@@ -63,14 +65,17 @@ export class ActionQueue {
     return this.runInOrder(() => this.setUndoableAction(null));
   }
 
-  /** Discarding a job completion also discards its photos. */
+  /** Discarding a job completion also discards its photos. Their files are deleted. */
   async discardItem(item: OutboxItem): Promise<void> {
-    const discardedItems =
-      item.kind === 'completeJob'
-        ? this.outbox.items.filter(({ action_id }) => action_id === item.action_id)
-        : [item];
+    const discardedItems = findItemsDiscardedWith(this.outbox.items, item);
     await this.outbox.removeItems(discardedItems);
     this.requestSend();
+
+    // A file that cannot be deleted now is deleted by the next clean-up.
+    const uid = this.store.getState().profile.id;
+    await Promise.allSettled(
+      getOutboxPhotoIds(discardedItems).map(id => this.photoFiles.deletePhoto(uid, id)),
+    );
   }
 
   /** Resends a rejected payment under the same id, so that it can be recorded only once. */
