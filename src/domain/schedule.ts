@@ -38,6 +38,11 @@ export function sortVisits(visits: readonly Visit[]): Visit[] {
   ];
 }
 
+/** An open visit is uncharged, and can still be completed or moved. */
+export function isVisitOpen(visit: Visit): boolean {
+  return visit.status === 'scheduled' || visit.status === 'skipped';
+}
+
 export function isJobOpen(job: Job): boolean {
   return job.status !== 'completed' && job.status !== 'declined';
 }

@@ -1,0 +1,113 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactElement } from 'react';
+import { Button, FieldError, Sheet, Stack } from '../../../components/ui';
+import type { CalendarDate } from '../../../domain/dates';
+import type { Visit } from '../../../domain/documents';
+import { getDayTotals } from '../../../domain/schedule';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useServices } from '../../../services/ServicesContext';
+import { useAccountState } from '../../../store/accountStore';
+import { SPACING } from '../../../theme';
+import { getShortAddress } from '../../../utils/customers';
+import { formatCount } from '../../../utils/text';
+import { useVisitActions } from '../hooks/useVisitActions';
+import { getMoveDateError, getMoveDates } from '../visitMoves';
+import { formatDayName } from '../visitText';
+import MoveDateOption from './MoveDateOption';
+
+interface MoveVisitsFormProps {
+  /** In the order that they take on the target day. */
+  visits: Visit[];
+  onClose: () => void;
+}
+
+function MoveVisitsForm({ visits, onClose }: MoveVisitsFormProps): ReactElement {
+  const { DatePicker } = useServices();
+  const { moveVisits } = useVisitActions();
+  const today = useAccountState(state => state.today);
+  const { minimumDate, defaultDate, suggestedDates } = getMoveDates(visits, today);
+  const [selectedDate, setSelectedDate] = useState(defaultDate);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const dates = [...new Set([...suggestedDates, selectedDate])].sort();
+  const error = getMoveDateError(visits, selectedDate, today);
+
+  function handlePickDate(date: CalendarDate): void {
+    setIsPickerOpen(false);
+    setSelectedDate(date);
+  }
+
+  async function handleSubmit(): Promise<void> {
+    // Stays set after success, because the sheet still receives taps while it animates closed.
+    setIsSubmitted(true);
+    if (await moveVisits(visits, selectedDate)) {
+      onClose();
+    } else {
+      setIsSubmitted(false);
+    }
+  }
+
+  return (
+    <>
+      <Stack gap={SPACING.controlGap}>
+        <Stack role="radiogroup" aria-label="Move to" gap={SPACING.controlGap}>
+          {dates.map(date => (
+            <MoveDateOption
+              key={date}
+              date={date}
+              today={today}
+              isSelected={date === selectedDate}
+              onSelect={setSelectedDate}
+            />
+          ))}
+        </Stack>
+        <Button
+          label="Pick another date"
+          icon={CalendarDays}
+          variant="outlined"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Stack>
+      {error ? <FieldError message={error} /> : null}
+      <Button
+        label={`Move ${formatCount(visits.length, 'stop')} to ${formatDayName(selectedDate, today)}`}
+        size="large"
+        isDisabled={error !== null}
+        isLoading={isSubmitted}
+        onPress={handleSubmit}
+      />
+      {isPickerOpen && (
+        <DatePicker
+          value={selectedDate}
+          minimumDate={minimumDate}
+          onSelect={handlePickDate}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface MoveVisitsSheetProps extends MoveVisitsFormProps {
+  title: string;
+}
+
+export default function MoveVisitsSheet(props: MoveVisitsSheetProps): ReactElement {
+  // Read once: the move itself empties a caller's live list before the sheet has closed.
+  const [visits] = useState(props.visits);
+  const value = useMoneyFormatter()(getDayTotals(visits).valuePence);
+  const firstCustomer = useAccountState(
+    state => visits[0] && state.documents.customers.get(visits[0].customer_id),
+  );
+  const subtitle =
+    visits.length === 1
+      ? `${getShortAddress(firstCustomer)} · ${value}`
+      : `${visits.length} stops worth ${value}. They keep their order.`;
+
+  return (
+    <Sheet title={props.title} subtitle={subtitle} onClose={props.onClose}>
+      <MoveVisitsForm visits={visits} onClose={props.onClose} />
+    </Sheet>
+  );
+}

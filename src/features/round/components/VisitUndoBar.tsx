@@ -1,0 +1,56 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Check from 'lucide-react-native/icons/check';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { UndoBar } from '../../../components/ui';
+import { useAccountState } from '../../../store/accountStore';
+import { useSyncEngine } from '../../../sync/contexts';
+import { showSaveError, showToast } from '../../../utils/toast';
+import { selectUndoableAction, type UndoableAction } from '../undoableAction';
+
+const ICONS: Record<UndoableAction['kind'], LucideIcon> = {
+  completeVisit: Check,
+  recordPayment: Wallet,
+  skipVisit: SkipForward,
+  moveVisit: CalendarDays,
+};
+
+interface VisitUndoBarProps {
+  /** Called after undoing an action that concerned exactly one visit. */
+  onUndo?: (visitId: string) => void;
+}
+
+/** Describes and undoes the held action, whichever screen enqueued it. */
+export default function VisitUndoBar({ onUndo }: VisitUndoBarProps): ReactElement | null {
+  const engine = useSyncEngine();
+  const action = useAccountState(useShallow(selectUndoableAction));
+  // Covered screens stay mounted, and each one's bar would announce the action again.
+  const isFocused = useIsFocused();
+
+  async function handleUndo({ actionId, visitId }: UndoableAction): Promise<void> {
+    try {
+      if (!(await engine.actions.undoAction(actionId))) {
+        showToast({
+          variant: 'danger',
+          title: 'Too late to undo',
+          message: 'Correct it on the dashboard.',
+        });
+      } else if (visitId) {
+        onUndo?.(visitId);
+      }
+    } catch {
+      showSaveError();
+    }
+  }
+
+  if (!action || !isFocused) {
+    return null;
+  }
+  return (
+    <UndoBar icon={ICONS[action.kind]} message={action.message} onUndo={() => handleUndo(action)} />
+  );
+}
