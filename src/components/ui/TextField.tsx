@@ -1,23 +1,8 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import {
-  useContext,
-  useState,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import {
-  createThemedStyles,
-  getMaxFontScale,
-  RADII,
-  SIZES,
-  TYPOGRAPHY,
-  useTheme,
-} from '../../theme';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { View, type TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, getMaxFontScale, RADII, SIZES, TYPOGRAPHY } from '../../theme';
 import FieldError from './FieldError';
-import { IsInSheetContext } from './Sheet';
+import Input from './Input';
 import Text from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -40,12 +25,7 @@ export default function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet rises above the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext)
-    ? (BottomSheetTextInput as ComponentType<TextInputProps>)
-    : TextInput;
 
   return (
     <View style={styles.field}>
@@ -58,9 +38,7 @@ export default function TextField({
         {leading ? <View style={styles.leading}>{leading}</View> : null}
         <Input
           aria-label={label}
-          keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={getMaxFontScale('body')}
-          placeholderTextColor={colors.onSurfaceVariant}
           {...inputProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
