@@ -13,6 +13,8 @@ import type { Outbox } from './Outbox';
 export interface EnqueueOptions {
   /** Holds the send for UNDO_WINDOW_MS, during which undoAction removes the action. */
   isUndoable?: boolean;
+  /** Stores the action whatever the local view says: for a card that is already charged. */
+  isForced?: boolean;
 }
 
 export type EnqueueResult =
@@ -36,7 +38,7 @@ export class ActionQueue {
   enqueueAction(mutations: Mutation[], options: EnqueueOptions = {}): Promise<EnqueueResult> {
     return this.runInOrder(async (): Promise<EnqueueResult> => {
       const validMutations = mutations.map(mutation => mutationSchema.parse(mutation));
-      const refusal = this.findRefusal(validMutations);
+      const refusal = options.isForced ? null : this.findRefusal(validMutations);
       if (refusal) {
         return refusal;
       }
