@@ -11,6 +11,7 @@ import {
 export const MAX_NOTES_LENGTH = 2000;
 export const MAX_REASON_LENGTH = 200;
 export const MAX_PHOTO_COUNT = 10;
+export const MAX_PROVIDER_REF_LENGTH = 255;
 
 export const roleSchema = z.enum(['dispatched', 'round']);
 export const photoLabelSchema = z.enum(['before', 'after']);

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { MAX_NOTES_LENGTH, MAX_REASON_LENGTH, paymentMethodSchema } from '../documents';
+import {
+  MAX_NOTES_LENGTH,
+  MAX_PROVIDER_REF_LENGTH,
+  MAX_REASON_LENGTH,
+  paymentMethodSchema,
+} from '../documents';
 import { localPhotoSchema } from '../localRecords';
 import { MAX_AMOUNT_PENCE } from '../money';
 import { calendarDateSchema, epochMsSchema, idSchema, penceSchema } from '../schemas';
@@ -37,7 +42,7 @@ export const balanceMutationSchema = z.discriminatedUnion('kind', [
       visit_id: idSchema.nullable(),
       amount_pence: amountSchema.positive(),
       method: paymentMethodSchema,
-      provider_ref: z.string().min(1).max(255).nullable(),
+      provider_ref: z.string().min(1).max(MAX_PROVIDER_REF_LENGTH).nullable(),
       taken_at: epochMsSchema,
     }),
   }),

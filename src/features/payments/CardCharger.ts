@@ -1,0 +1,128 @@
+import { createStore } from 'zustand/vanilla';
+import type { DocumentKey } from '../../domain/documentKeys';
+import type { CardAttempt } from '../../domain/localRecords';
+import type { ChargeResult, PaymentGateway } from '../../services/vendors';
+import type { SyncEngine } from '../../sync/SyncEngine';
+import {
+  buildPaymentAction,
+  describePaymentAction,
+  selectAmountDue,
+  type RecordedPayment,
+} from './amountDue';
+
+export type CardChargeResult =
+  | ({ outcome: 'recorded' } & RecordedPayment)
+  | Exclude<ChargeResult, { outcome: 'approved' }>
+  /** The gateway was not called. */
+  | { outcome: 'blocked' | 'unreachable' | 'more_than_owed' | 'storage_failed' }
+  /** The card may be charged and no payment is stored, so the attempt remains. */
+  | { outcome: 'unresolved' };
+
+interface CardChargeRequest {
+  paymentId: string;
+  attempt: CardAttempt;
+  gateway: PaymentGateway;
+  /** Cancels the request, up to the moment that the gateway is called. */
+  signal: AbortSignal;
+}
+
+interface CardChargerState {
+  /** The payment whose charge is in progress. Its stored attempt needs no checking yet. */
+  activePaymentId: string | null;
+  /** By payment id. Held in memory, so that a reference outlasts a failed storage write. */
+  approvedRefs: ReadonlyMap<string, string>;
+}
+
+/** Charges cards so that, wherever the app stops, storage holds either the attempt or the payment. */
+export class CardCharger {
+  readonly store = createStore<CardChargerState>(() => ({
+    activePaymentId: null,
+    approvedRefs: new Map(),
+  }));
+
+  constructor(private readonly engine: SyncEngine) {}
+
+  async chargeCard(request: CardChargeRequest): Promise<CardChargeResult> {
+    const outcome = await this.confirmAmount(request.attempt);
+    if (request.signal.aborted) {
+      return { outcome: 'cancelled' };
+    }
+    if (outcome !== 'confirmed') {
+      return { outcome };
+    }
+    this.store.setState({ activePaymentId: request.paymentId });
+    try {
+      return await this.runAttempt(request);
+    } finally {
+      this.store.setState({ activePaymentId: null });
+    }
+  }
+
+  /** Replaces the attempt with its payment. Rejects when the payment cannot be stored. */
+  async recordCharge(
+    paymentId: string,
+    { customer_id, visit_id, amount_pence }: CardAttempt,
+    providerRef: string | null,
+  ): Promise<RecordedPayment> {
+    const mutations = buildPaymentAction(this.engine.store.getState(), {
+      payment_id: paymentId,
+      customer_id,
+      visit_id,
+      amount_pence,
+      method: 'card',
+      provider_ref: providerRef,
+    });
+    // The balance can drop during the charge. The server's rejection then shows the reference.
+    await this.engine.actions.enqueueAction(mutations, { isForced: true });
+    // An attempt whose payment is stored is ignored, and is deleted at the next start.
+    await this.deleteAttempt(paymentId).catch(() => {});
+    return describePaymentAction(mutations);
+  }
+
+  deleteAttempt(paymentId: string): Promise<void> {
+    return this.engine.records.updateRecord('cardAttempts', paymentId, () => null);
+  }
+
+  private async confirmAmount({
+    customer_id,
+    visit_id,
+    amount_pence,
+  }: CardAttempt): Promise<'confirmed' | 'blocked' | 'unreachable' | 'more_than_owed'> {
+    const keys: DocumentKey[] = [{ collection: 'customers', id: customer_id }];
+    if (visit_id) {
+      keys.push({ collection: 'visits', id: visit_id });
+    }
+    const outcome = await this.engine.confirmDocuments(keys);
+    if (outcome !== 'confirmed') {
+      return outcome;
+    }
+    const due = selectAmountDue(this.engine.store.getState(), customer_id, visit_id);
+    return amount_pence > due.visitPence + due.otherPence ? 'more_than_owed' : 'confirmed';
+  }
+
+  private async runAttempt({
+    paymentId,
+    attempt,
+    gateway,
+  }: CardChargeRequest): Promise<CardChargeResult> {
+    try {
+      await this.engine.records.updateRecord('cardAttempts', paymentId, () => attempt);
+    } catch {
+      return { outcome: 'storage_failed' };
+    }
+    try {
+      const result = await gateway.charge(attempt.amount_pence, attempt.visit_id);
+      if (result.outcome !== 'approved') {
+        await this.deleteAttempt(paymentId);
+        return result;
+      }
+      this.store.setState(({ approvedRefs }) => ({
+        approvedRefs: new Map(approvedRefs).set(paymentId, result.providerRef),
+      }));
+      const payment = await this.recordCharge(paymentId, attempt, result.providerRef);
+      return { outcome: 'recorded', ...payment };
+    } catch {
+      return { outcome: 'unresolved' };
+    }
+  }
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, Stack, Text, Touchable } from '../../../components/ui';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useAccountState } from '../../../store/accountStore';
+import { isVisitUncharged } from '../../../store/visitSelectors';
+import { createThemedStyles, SIZES, SPACING } from '../../../theme';
+import type { AmountDue } from '../amountDue';
+import { formatChargeDate } from '../balanceText';
+import SwitchIndicator, { SWITCH_WIDTH } from './SwitchIndicator';
+
+interface LineItemProps {
+  title: string;
+  subtitle?: string;
+  amountPence: number;
+}
+
+function LineItem({ title, subtitle, amountPence }: LineItemProps): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  return (
+    <>
+      <Stack isFlexible>
+        <Text>{title}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </Stack>
+      <Text variant="bodyStrong" isTabular>
+        {formatMoney(amountPence)}
+      </Text>
+    </>
+  );
+}
+
+interface AmountDueCardProps {
+  due: AmountDue;
+  isVisitIncluded: boolean;
+  isDisabled: boolean;
+  onToggleVisit: () => void;
+}
+
+/** What the amount is made of, with the switch that leaves an uncharged visit out. */
+export default function AmountDueCard({
+  due: { visit, visitPence, otherPence, otherSince },
+  isVisitIncluded,
+  isDisabled,
+  onToggleVisit,
+}: AmountDueCardProps): ReactElement {
+  const styles = useStyles();
+  const today = useAccountState(state => state.today);
+  const hasSwitch = visit !== null && isVisitUncharged(visit);
+  const hasVisitRow = hasSwitch || visitPence > 0;
+  const visitTitle =
+    visit && visit.date !== today
+      ? `Clean on ${formatChargeDate(visit.date, today)}`
+      : 'Today’s clean';
+
+  return (
+    <Card variant="flush">
+      {hasSwitch && (
+        <Touchable
+          role="switch"
+          aria-checked={isVisitIncluded}
+          feedback="highlight"
+          disabled={isDisabled}
+          onPress={onToggleVisit}
+          style={styles.row}
+        >
+          <LineItem
+            title={visitTitle}
+            subtitle={isVisitIncluded ? 'Marks this stop done' : 'Left out, not marked done'}
+            amountPence={visitPence}
+          />
+          <SwitchIndicator isOn={isVisitIncluded} />
+        </Touchable>
+      )}
+      {hasVisitRow && !hasSwitch && (
+        <View accessible style={styles.row}>
+          <LineItem title={visitTitle} subtitle="Already marked done" amountPence={visitPence} />
+        </View>
+      )}
+      {otherPence > 0 && (
+        <View accessible style={[styles.row, hasVisitRow && styles.divided]}>
+          <LineItem
+            title={`Owed from ${otherSince ? formatChargeDate(otherSince, today) : 'before'}`}
+            amountPence={otherPence}
+          />
+          {hasSwitch && <View style={styles.switchSpacer} />}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.page,
+    paddingVertical: 11,
+  },
+  divided: { borderTopWidth: 1, borderColor: colors.outlineVariant },
+  switchSpacer: { width: SWITCH_WIDTH },
+}));

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useServices } from '../../../services/ServicesContext';
+import type { PaymentGateway } from '../../../services/vendors';
+import { useSyncEngine } from '../../../sync/contexts';
+import { useEnqueueAction } from '../../../sync/useEnqueueAction';
+import { generateId } from '../../../utils/ids';
+import { showToast } from '../../../utils/toast';
+import {
+  buildPaymentAction,
+  describePaymentAction,
+  type PaymentFields,
+  type RecordedPayment,
+} from '../amountDue';
+import { getChargeErrorText, type ChargeErrorText } from '../chargeText';
+import { useCardCharger } from './useCardCharger';
+
+type PaymentRequest = Omit<PaymentFields, 'payment_id' | 'provider_ref'>;
+
+type SubmitResult =
+  | ({ outcome: 'recorded' } & RecordedPayment)
+  /** `error` is null when the worker cancelled, or when the failure is already on screen. */
+  | { outcome: 'not_recorded'; error: ChargeErrorText | null };
+
+/** Every call uses one payment id, so a second tap cannot record a second payment. */
+export function useSubmitPayment(
+  closeSignal: AbortSignal,
+): (request: PaymentRequest) => Promise<SubmitResult> {
+  const engine = useSyncEngine();
+  const charger = useCardCharger();
+  const enqueueAction = useEnqueueAction();
+  const formatMoney = useMoneyFormatter();
+  const { paymentGateway } = useServices();
+  const [paymentId] = useState(generateId);
+
+  async function recordPayment(request: PaymentRequest): Promise<SubmitResult> {
+    const fields = { ...request, payment_id: paymentId, provider_ref: null };
+    const mutations = buildPaymentAction(engine.store.getState(), fields);
+    return (await enqueueAction(mutations, { isUndoable: true }))
+      ? { outcome: 'recorded', ...describePaymentAction(mutations) }
+      : { outcome: 'not_recorded', error: null };
+  }
+
+  async function chargeCard(
+    { customer_id, visit_id, amount_pence }: PaymentRequest,
+    gateway: PaymentGateway,
+  ): Promise<SubmitResult> {
+    const attempt = { customer_id, visit_id, amount_pence, started_at: Date.now() };
+    const result = await charger.chargeCard({ paymentId, attempt, gateway, signal: closeSignal });
+    if (result.outcome !== 'recorded') {
+      return { outcome: 'not_recorded', error: getChargeErrorText(result) };
+    }
+    showToast({ variant: 'success', title: `${formatMoney(amount_pence)} paid by card` });
+    return result;
+  }
+
+  return request =>
+    request.method === 'card' && paymentGateway
+      ? chargeCard(request, paymentGateway)
+      : recordPayment(request);
+}
