@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import AppProviders from '../../src/AppProviders';
 import RootNavigator from '../../src/navigation/RootNavigator';
 import type { StackRoutes, TabRoutes } from '../../src/navigation/routes';
+import FakeCardSheet from '../fakes/FakeCardSheet';
 import FakeDatePicker from '../fakes/FakeDatePicker';
 import FakeMapView from '../fakes/FakeMapView';
 import { FakePhone, type FakePhoneOptions } from './FakePhone';
@@ -55,6 +56,7 @@ export default function FakeApp({ phone, options }: FakeAppProps): ReactElement 
     >
       {content}
       {overlay}
+      <FakeCardSheet gateway={phone.paymentGateway} />
     </AppProviders>
   );
 }

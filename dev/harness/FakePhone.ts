@@ -7,6 +7,7 @@ import { writeSession } from '../../src/sync/session/storedSession';
 import type { SyncEngine } from '../../src/sync/SyncEngine';
 import type { Scenario } from '../data/scenario';
 import { createDevSettings } from '../fakes/devSettings';
+import { FakePaymentGateway } from '../fakes/FakePaymentGateway';
 import { createMemoryBackend } from '../fakes/memoryBackend';
 import { MemoryServer } from '../fakes/MemoryServer';
 import {
@@ -40,6 +41,7 @@ export class FakePhone {
   readonly server = new MemoryServer();
   readonly storage = new MemoryStorage();
   readonly settings = createDevSettings();
+  readonly paymentGateway = new FakePaymentGateway(this.settings);
   readonly mediaStore = createMemoryMediaStore();
   readonly openedUrls: string[] = [];
   readonly services: Services;
@@ -86,7 +88,7 @@ export class FakePhone {
       DatePicker: () => null,
       MapView: null,
       mediaStore: this.mediaStore,
-      paymentGateway: null,
+      paymentGateway: this.paymentGateway,
       pushGateway: null,
     };
     this.services = addOfflineSwitch(

@@ -4,6 +4,7 @@ import { createFirebaseBackend } from '../../src/api/firebaseBackend';
 import { connectivity } from '../../src/native/connectivity';
 import { storage } from '../../src/native/storage';
 import type { Services } from '../../src/services/services';
+import type { PaymentGateway } from '../../src/services/vendors';
 import { showToast } from '../../src/utils/toast';
 import { connectToEmulators } from '../emulatorBackend';
 import type { DevSettingsStore } from '../fakes/devSettings';
@@ -16,7 +17,10 @@ import { browserPhotoFiles } from './browserPhotoFiles';
 
 export const lastOpenedUrlStore = createStore<string | null>(() => null);
 
-export function createBrowserServices(settings: DevSettingsStore): Services {
+export function createBrowserServices(
+  settings: DevSettingsStore,
+  paymentGateway: PaymentGateway,
+): Services {
   const services: Services = {
     backend: createFirebaseBackend(connectToEmulators({ persistence: browserLocalPersistence })),
     storage,
@@ -37,7 +41,7 @@ export function createBrowserServices(settings: DevSettingsStore): Services {
     },
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
-    paymentGateway: null,
+    paymentGateway,
     mediaStore: createDiskMediaStore(),
     pushGateway: null,
   };
