@@ -8,10 +8,29 @@ export function getCustomerName(customer: Customer | undefined): string {
   return customer?.name.trim() || 'Unknown customer';
 }
 
-/** The first `lineCount` comma-separated lines of the address. */
+/** A house number and then a street, as in "14a Old Park Road". */
+const NUMBERED_STREET_PATTERN = /^\d\S*\s+\S/;
+
+/** A first line such as "Flat 2" or "Rose Cottage" names no street, so it is joined to the next. */
+function getAddressLines(customer: Customer | undefined): string[] {
+  const lines = (customer?.address ?? '')
+    .split(/[,\n]/)
+    .map(line => line.trim())
+    .filter(Boolean);
+  const [firstLine] = lines;
+  return !firstLine || NUMBERED_STREET_PATTERN.test(firstLine)
+    ? lines
+    : [lines.slice(0, 2).join(', '), ...lines.slice(2)];
+}
+
+/** The first `lineCount` lines of the address. */
 export function getShortAddress(customer: Customer | undefined, lineCount = 1): string {
-  const lines = (customer?.address ?? '').split(/[,\n]/).map(line => line.trim());
-  return lines.filter(Boolean).slice(0, lineCount).join(', ') || 'No address';
+  return getAddressLines(customer).slice(0, lineCount).join(', ') || 'No address';
+}
+
+/** Usually the postcode. Null when the address has only one line. */
+export function getLastAddressLine(customer: Customer | undefined): string | null {
+  return getAddressLines(customer).slice(1).at(-1) ?? null;
 }
 
 export function getCoordinates(customer: Customer | undefined): Coordinates | null {
