@@ -5,7 +5,7 @@ import { JobsTodayScreen } from '../features/jobs';
 import { MessagesScreen } from '../features/messages';
 import { BalancesScreen } from '../features/payments';
 import { RoundTodayScreen } from '../features/round';
-import { SettingsScreen } from '../features/settings';
+import { SettingsScreen, useRejectionToasts } from '../features/settings';
 import { useAccountState } from '../store/accountStore';
 import type { TabRoutes } from './routes';
 import TabBar from './TabBar';
@@ -18,6 +18,8 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export default function TabNavigator(): ReactElement {
   const isRoundWorker = useAccountState(state => state.profile.role === 'round');
+  useRejectionToasts();
+
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Today" component={isRoundWorker ? RoundTodayScreen : JobsTodayScreen} />

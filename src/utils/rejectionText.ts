@@ -1,6 +1,6 @@
 import type { RejectionCode } from '../domain/mutations/plan';
 
-interface RejectionText {
+export interface RejectionText {
   title: string;
   message: string;
 }

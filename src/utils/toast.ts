@@ -19,6 +19,10 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showSaveError(): void {
   showToast({
     variant: 'danger',

@@ -1,1 +1,2 @@
+export { useRejectionToasts } from './hooks/useRejectionToasts';
 export { default as SettingsScreen } from './screens/SettingsScreen';

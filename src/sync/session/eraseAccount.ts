@@ -1,22 +1,34 @@
+import type { OutboxItem } from '../../domain/outbox';
 import { Outbox, OUTBOX_KEY_PREFIX } from '../outbox/Outbox';
 import { AccountStorage } from '../storage/AccountStorage';
 import type { SyncServices } from '../SyncEngine';
 
 /**
- * Removes an account's data from the phone. Without a MediaStore the phone holds the only copy of
- * each submitted photo, so the photos of completed jobs stay queued for that account.
+ * Without a MediaStore the phone holds the only copy of each submitted photo, so the photos of jobs
+ * that the server has as completed outlast a sign-out.
  */
+export function findRetainedPhotoItems(
+  items: readonly OutboxItem[],
+  canUploadPhotos: boolean,
+): OutboxItem<'uploadPhoto'>[] {
+  if (canUploadPhotos) {
+    return [];
+  }
+  const lostActionIds = items
+    .filter(item => item.kind === 'completeJob' && item.status !== 'acknowledged')
+    .map(item => item.action_id);
+  return items
+    .filter(item => item.kind === 'uploadPhoto')
+    .filter(item => !lostActionIds.includes(item.action_id));
+}
+
+/** Removes an account's data from the phone, except for its retained photos. */
 export async function eraseAccount(services: SyncServices, uid: string): Promise<void> {
   const storage = new AccountStorage(services.storage, uid);
   const storedValues = await storage.readValues();
   const outbox = new Outbox(storage, storedValues);
 
-  const lostActionIds = outbox.items
-    .filter(item => item.kind === 'completeJob' && item.status !== 'acknowledged')
-    .map(item => item.action_id);
-  const retainedItems = outbox.items
-    .filter(item => item.kind === 'uploadPhoto')
-    .filter(item => !services.mediaStore && !lostActionIds.includes(item.action_id));
+  const retainedItems = findRetainedPhotoItems(outbox.items, services.mediaStore !== null);
   const retainedKeys = new Set(retainedItems.map(item => OUTBOX_KEY_PREFIX + item.action_id));
   const retainedPhotoIds = new Set(retainedItems.map(item => item.payload.photo.id));
 

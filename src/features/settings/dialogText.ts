@@ -1,0 +1,93 @@
+import type { MoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { formatCount, joinWithAnd } from '../../utils/text';
+import { getEntryTitle } from './outboxText';
+import type { DiscardEffects, OutboxEntry, SignOutLosses } from './selectors';
+
+interface DialogText {
+  title: string;
+  message: string;
+  cancelLabel: string;
+  confirmLabel: string;
+}
+
+const MAX_NAMED_ENTRY_COUNT = 3;
+
+function describeDiscardedData({ entry, deletedPhotoCount }: DiscardEffects): string {
+  switch (entry.item.kind) {
+    case 'completeJob':
+      return deletedPhotoCount > 0
+        ? `Your notes and ${formatCount(deletedPhotoCount, 'photo')} will be deleted.`
+        : 'Your notes will be deleted.';
+    case 'uploadPhoto':
+      return 'The photo will be deleted.';
+    case 'recordPayment':
+      return entry.item.payload.method === 'card'
+        ? 'The payment won’t be recorded. Discarding doesn’t refund their card.'
+        : 'The payment won’t be recorded.';
+    default:
+      return 'The office won’t get this update.';
+  }
+}
+
+function describeUnblockedEntries(entries: OutboxEntry[], formatMoney: MoneyFormatter): string {
+  const lines = [
+    `${formatCount(entries.length, 'update')} waiting behind it will be sent:`,
+    ...entries.slice(0, MAX_NAMED_ENTRY_COUNT).map(entry => getEntryTitle(entry, formatMoney)),
+  ];
+  if (entries.length > MAX_NAMED_ENTRY_COUNT) {
+    lines.push(`and ${entries.length - MAX_NAMED_ENTRY_COUNT} more`);
+  }
+  return lines.join('\n');
+}
+
+export function getDiscardText(effects: DiscardEffects, formatMoney: MoneyFormatter): DialogText {
+  const entryTitle = getEntryTitle(effects.entry, formatMoney);
+  const paragraphs = [`${entryTitle}\n${describeDiscardedData(effects)}`];
+  if (effects.unblockedEntries.length > 0) {
+    paragraphs.push(describeUnblockedEntries(effects.unblockedEntries, formatMoney));
+  }
+  return {
+    title: 'Discard this update?',
+    message: paragraphs.join('\n\n'),
+    cancelLabel: 'Keep it',
+    confirmLabel: 'Discard it',
+  };
+}
+
+export function getSignOutText(losses: SignOutLosses): DialogText {
+  const counts = [
+    { count: losses.updateCount, noun: 'update' },
+    { count: losses.photoCount, noun: 'photo' },
+    { count: losses.jobDraftCount, noun: 'job draft' },
+    { count: losses.priceChangeCount, noun: 'changed price' },
+    { count: losses.cardAttemptCount, noun: 'unconfirmed card payment' },
+  ].filter(({ count }) => count > 0);
+  const totalCount = counts.reduce((total, { count }) => total + count, 0);
+  const cancelLabel = 'Stay signed in';
+
+  if (totalCount === 0) {
+    return {
+      title: 'Sign out?',
+      message: 'Nothing is waiting to send. You’ll need signal to sign in again.',
+      cancelLabel,
+      confirmLabel: 'Yes, sign out',
+    };
+  }
+
+  const list = joinWithAnd(counts.map(({ count, noun }) => formatCount(count, noun)));
+  if (totalCount === 1) {
+    return {
+      title: `${list} hasn’t been sent`,
+      message: 'If you sign out now, it will be lost.',
+      cancelLabel,
+      confirmLabel: 'Sign out and lose it',
+    };
+  }
+  const isOneKind = counts.length === 1;
+  return {
+    title: isOneKind ? `${list} haven’t been sent` : `${totalCount} things haven’t been sent`,
+    message: `If you sign out now, ${isOneKind ? 'they' : list} will be lost.`,
+    cancelLabel,
+    confirmLabel: 'Sign out and lose them',
+  };
+}
