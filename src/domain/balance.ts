@@ -12,7 +12,7 @@ export interface BalanceBreakdown {
 
 type BalanceFields = Pick<Customer, 'balance_pence' | 'unpaid_charges' | 'balance_entry_ids'>;
 
-function sumCharges(charges: Charge[]): number {
+export function sumCharges(charges: Charge[]): number {
   return charges.reduce((total, charge) => total + charge.amount_pence, 0);
 }
 

@@ -11,7 +11,8 @@ import {
 } from './amountDue';
 
 export type CardChargeResult =
-  | ({ outcome: 'recorded' } & RecordedPayment)
+  /** `isMoreThanOwed` means that the balance dropped below the amount during the charge. */
+  | ({ outcome: 'recorded'; providerRef: string; isMoreThanOwed: boolean } & RecordedPayment)
   | Exclude<ChargeResult, { outcome: 'approved' }>
   /** The gateway was not called. */
   | { outcome: 'blocked' | 'unreachable' | 'more_than_owed' | 'storage_failed' }
@@ -33,6 +34,11 @@ interface CardChargerState {
   approvedRefs: ReadonlyMap<string, string>;
 }
 
+function getAttemptKeys({ customer_id, visit_id }: CardAttempt): DocumentKey[] {
+  const customerKey: DocumentKey = { collection: 'customers', id: customer_id };
+  return visit_id ? [customerKey, { collection: 'visits', id: visit_id }] : [customerKey];
+}
+
 /** Charges cards so that, wherever the app stops, storage holds either the attempt or the payment. */
 export class CardCharger {
   readonly store = createStore<CardChargerState>(() => ({
@@ -43,12 +49,15 @@ export class CardCharger {
   constructor(private readonly engine: SyncEngine) {}
 
   async chargeCard(request: CardChargeRequest): Promise<CardChargeResult> {
-    const outcome = await this.confirmAmount(request.attempt);
+    const outcome = await this.engine.confirmDocuments(getAttemptKeys(request.attempt));
     if (request.signal.aborted) {
       return { outcome: 'cancelled' };
     }
     if (outcome !== 'confirmed') {
       return { outcome };
+    }
+    if (this.isMoreThanOwed(request.attempt)) {
+      return { outcome: 'more_than_owed' };
     }
     this.store.setState({ activePaymentId: request.paymentId });
     try {
@@ -61,7 +70,7 @@ export class CardCharger {
   /** Replaces the attempt with its payment. Rejects when the payment cannot be stored. */
   async recordCharge(
     paymentId: string,
-    { customer_id, visit_id, amount_pence }: CardAttempt,
+    { customer_id, visit_id, amount_pence, started_at }: CardAttempt,
     providerRef: string | null,
   ): Promise<RecordedPayment> {
     const mutations = buildPaymentAction(this.engine.store.getState(), {
@@ -71,6 +80,7 @@ export class CardCharger {
       amount_pence,
       method: 'card',
       provider_ref: providerRef,
+      taken_at: started_at,
     });
     // The balance can drop during the charge. The server's rejection then shows the reference.
     await this.engine.actions.enqueueAction(mutations, { isForced: true });
@@ -83,21 +93,9 @@ export class CardCharger {
     return this.engine.records.updateRecord('cardAttempts', paymentId, () => null);
   }
 
-  private async confirmAmount({
-    customer_id,
-    visit_id,
-    amount_pence,
-  }: CardAttempt): Promise<'confirmed' | 'blocked' | 'unreachable' | 'more_than_owed'> {
-    const keys: DocumentKey[] = [{ collection: 'customers', id: customer_id }];
-    if (visit_id) {
-      keys.push({ collection: 'visits', id: visit_id });
-    }
-    const outcome = await this.engine.confirmDocuments(keys);
-    if (outcome !== 'confirmed') {
-      return outcome;
-    }
+  private isMoreThanOwed({ customer_id, visit_id, amount_pence }: CardAttempt): boolean {
     const due = selectAmountDue(this.engine.store.getState(), customer_id, visit_id);
-    return amount_pence > due.visitPence + due.otherPence ? 'more_than_owed' : 'confirmed';
+    return amount_pence > due.visitPence + due.otherPence;
   }
 
   private async runAttempt({
@@ -116,11 +114,13 @@ export class CardCharger {
         await this.deleteAttempt(paymentId);
         return result;
       }
+      const { providerRef } = result;
       this.store.setState(({ approvedRefs }) => ({
-        approvedRefs: new Map(approvedRefs).set(paymentId, result.providerRef),
+        approvedRefs: new Map(approvedRefs).set(paymentId, providerRef),
       }));
-      const payment = await this.recordCharge(paymentId, attempt, result.providerRef);
-      return { outcome: 'recorded', ...payment };
+      const isMoreThanOwed = this.isMoreThanOwed(attempt);
+      const payment = await this.recordCharge(paymentId, attempt, providerRef);
+      return { outcome: 'recorded', providerRef, isMoreThanOwed, ...payment };
     } catch {
       return { outcome: 'unresolved' };
     }

@@ -41,15 +41,16 @@ export function selectAmountDue(
   };
 }
 
-export type PaymentFields = Omit<PayloadOf<'recordPayment'>, 'taken_at'>;
-
 /** The mutations of one payment: Done for its visit, unless that is done already, then the payment. */
-export function buildPaymentAction(state: AccountState, fields: PaymentFields): Mutation[] {
+export function buildPaymentAction(
+  state: AccountState,
+  fields: PayloadOf<'recordPayment'>,
+): Mutation[] {
   const visit = fields.visit_id ? state.documents.visits.get(fields.visit_id) : undefined;
   const payment: Mutation = {
     kind: 'recordPayment',
     // The server rejects a payment that names a deleted visit.
-    payload: { ...fields, visit_id: visit?.id ?? null, taken_at: Date.now() },
+    payload: { ...fields, visit_id: visit?.id ?? null },
   };
   return visit && visit.status !== 'done'
     ? [buildVisitCompletion(state, visit), payment]

@@ -14,7 +14,7 @@ import type { UnresolvedCharge } from '../hooks/useUnresolvedCharges';
 interface ResolveChargeFormProps {
   charge: UnresolvedCharge;
   onRecorded: (payment: RecordedPayment) => void;
-  onDiscarded?: () => void;
+  onDiscarded: () => void;
 }
 
 /** Records a charge whose outcome was not stored, or discards it once the worker has checked. */

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../../services/ServicesContext';
 import type { RecordedPayment } from '../amountDue';
+import { usePaymentForm, type PaymentFormOptions } from '../hooks/usePaymentForm';
 import { useUnresolvedCharges } from '../hooks/useUnresolvedCharges';
 import CustomerSheet from './CustomerSheet';
-import PaymentForm from './PaymentForm';
+import PaymentFormView from './PaymentFormView';
 import ResolveChargeForm from './ResolveChargeForm';
 
 interface TakePaymentSheetProps {
@@ -13,6 +14,11 @@ interface TakePaymentSheetProps {
   /** Must unmount the sheet. Also called once a payment is stored, before onRecorded. */
   onClose: () => void;
   onRecorded?: (payment: RecordedPayment) => void;
+}
+
+function PaymentForm(options: PaymentFormOptions): ReactElement {
+  const form = usePaymentForm(options);
+  return <PaymentFormView form={form} />;
 }
 
 export default function TakePaymentSheet({
@@ -27,6 +33,12 @@ export default function TakePaymentSheet({
   const unresolvedCharge = useUnresolvedCharges().find(
     ({ attempt }) => attempt.customer_id === customerId,
   );
+
+  // Kept after it is recorded, so that a second tap cannot land on a fresh payment form.
+  const [shownCharge, setShownCharge] = useState(unresolvedCharge);
+  if (unresolvedCharge && !shownCharge) {
+    setShownCharge(unresolvedCharge);
+  }
 
   function handleClose(): void {
     closeController.abort();
@@ -43,8 +55,13 @@ export default function TakePaymentSheet({
 
   return (
     <CustomerSheet title="Take payment" customerId={customerId} onClose={handleClose}>
-      {unresolvedCharge ? (
-        <ResolveChargeForm charge={unresolvedCharge} onRecorded={handleRecorded} />
+      {shownCharge ? (
+        <ResolveChargeForm
+          key={shownCharge.paymentId}
+          charge={shownCharge}
+          onRecorded={handleRecorded}
+          onDiscarded={() => setShownCharge(undefined)}
+        />
       ) : (
         <PaymentForm
           customerId={customerId}

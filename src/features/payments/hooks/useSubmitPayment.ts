@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { Payment } from '../../../domain/documents';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useServices } from '../../../services/ServicesContext';
 import type { PaymentGateway } from '../../../services/vendors';
@@ -6,16 +7,11 @@ import { useSyncEngine } from '../../../sync/contexts';
 import { useEnqueueAction } from '../../../sync/useEnqueueAction';
 import { generateId } from '../../../utils/ids';
 import { showToast } from '../../../utils/toast';
-import {
-  buildPaymentAction,
-  describePaymentAction,
-  type PaymentFields,
-  type RecordedPayment,
-} from '../amountDue';
+import { buildPaymentAction, describePaymentAction, type RecordedPayment } from '../amountDue';
 import { getChargeErrorText, type ChargeErrorText } from '../chargeText';
 import { useCardCharger } from './useCardCharger';
 
-type PaymentRequest = Omit<PaymentFields, 'payment_id' | 'provider_ref'>;
+type PaymentRequest = Pick<Payment, 'customer_id' | 'visit_id' | 'amount_pence' | 'method'>;
 
 type SubmitResult =
   | ({ outcome: 'recorded' } & RecordedPayment)
@@ -34,7 +30,7 @@ export function useSubmitPayment(
   const [paymentId] = useState(generateId);
 
   async function recordPayment(request: PaymentRequest): Promise<SubmitResult> {
-    const fields = { ...request, payment_id: paymentId, provider_ref: null };
+    const fields = { ...request, payment_id: paymentId, provider_ref: null, taken_at: Date.now() };
     const mutations = buildPaymentAction(engine.store.getState(), fields);
     return (await enqueueAction(mutations, { isUndoable: true }))
       ? { outcome: 'recorded', ...describePaymentAction(mutations) }
@@ -50,7 +46,16 @@ export function useSubmitPayment(
     if (result.outcome !== 'recorded') {
       return { outcome: 'not_recorded', error: getChargeErrorText(result) };
     }
-    showToast({ variant: 'success', title: `${formatMoney(amount_pence)} paid by card` });
+    const amount = formatMoney(amount_pence);
+    showToast(
+      result.isMoreThanOwed
+        ? {
+            variant: 'danger',
+            title: `${amount} was charged, but they now owe less`,
+            message: `Reference ${result.providerRef}. See Settings for what to do.`,
+          }
+        : { variant: 'success', title: `${amount} paid by card` },
+    );
     return result;
   }
 

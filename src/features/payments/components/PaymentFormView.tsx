@@ -8,11 +8,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useAccountState } from '../../../store/accountStore';
 import { selectIsOnline } from '../../../store/syncSelectors';
 import { SPACING } from '../../../theme';
-import {
-  usePaymentForm,
-  type PaymentFormOptions,
-  type PaymentFormState,
-} from '../hooks/usePaymentForm';
+import type { PaymentFormState } from '../hooks/usePaymentForm';
 import AmountDueCard from './AmountDueCard';
 import AmountField from './AmountField';
 import MethodPicker from './MethodPicker';
@@ -31,8 +27,7 @@ function getSubmitLabel(
   return method === 'card' ? `Charge ${amount} to card` : `Record ${amount} ${method}`;
 }
 
-export default function PaymentForm(options: PaymentFormOptions): ReactElement {
-  const form = usePaymentForm(options);
+export default function PaymentFormView({ form }: { form: PaymentFormState }): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { paymentGateway } = useServices();
   const isOnline = useAccountState(selectIsOnline);

@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, Card, IconButton, Stack, Text } from '../../../components/ui';
+import { useExternalApps } from '../../../hooks/useExternalApps';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useAccountState } from '../../../store/accountStore';
+import { SIZES, SPACING } from '../../../theme';
+import { getCustomerName, getPhone, getShortAddress } from '../../../utils/customers';
+import { buildReminderText } from '../balanceText';
+import type { CustomerBalance } from '../selectors';
+import BalanceAgeBadge from './BalanceAgeBadge';
+
+export default function CustomerBalanceCard({
+  balance,
+}: {
+  balance: CustomerBalance;
+}): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const { openDialer, openSms } = useExternalApps();
+  const profile = useAccountState(state => state.profile);
+  const today = useAccountState(state => state.today);
+  const { customer } = balance;
+  const phone = getPhone(customer);
+  const hasBalance = customer.balance_pence > 0;
+
+  return (
+    <Card>
+      <Stack>
+        <Stack direction="row" align="flex-start" gap={SPACING.gap}>
+          <Text variant="secondary" style={styles.flexible}>
+            {getShortAddress(customer, 2)}
+          </Text>
+          {hasBalance ? (
+            <BalanceAgeBadge balance={balance} />
+          ) : (
+            <Badge label="Paid up" variant="success" icon={Check} />
+          )}
+        </Stack>
+        <Text variant="amount">
+          {hasBalance ? `${formatMoney(customer.balance_pence)} owed` : 'Nothing owed'}
+        </Text>
+      </Stack>
+      {phone ? (
+        <Stack direction="row" gap={SPACING.controlGap}>
+          <Button
+            label={hasBalance ? 'Text a reminder' : 'Send a text'}
+            icon={MessageSquare}
+            variant="tinted"
+            onPress={() =>
+              openSms(phone, hasBalance ? buildReminderText(balance, profile, today) : undefined)
+            }
+            style={styles.flexible}
+          />
+          <IconButton
+            icon={Phone}
+            label={`Call ${getCustomerName(customer)}`}
+            variant="tinted"
+            size={SIZES.button}
+            onPress={() => openDialer(phone)}
+          />
+        </Stack>
+      ) : (
+        <Text variant="secondary">No phone number to text or call. Ask the office to add it.</Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+});
