@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import FatalErrorView from '../components/FatalErrorView';
 import { SignInScreen } from '../features/auth';
-import { CompleteJobScreen, JobDetailScreen } from '../features/jobs';
+import { CompleteJobScreen, JobDetailScreen, PhotoViewerScreen } from '../features/jobs';
 import { MessageDetailScreen } from '../features/messages';
 import { PaymentHistoryScreen } from '../features/payments';
 import { DaySummaryScreen, RunModeScreen } from '../features/round';
@@ -36,6 +36,11 @@ export default function RootNavigator(): ReactElement | null {
         <Stack.Group>
           <Stack.Screen name="JobDetail" component={JobDetailScreen} />
           <Stack.Screen name="CompleteJob" component={CompleteJobScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
         </Stack.Group>
       )}
       {role === 'round' && (

@@ -11,12 +11,16 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** The photos of a job that the viewer pages through. */
+export type PhotoGroup = 'office' | 'draft' | 'submitted' | 'rejected';
+
 export type StackRoutes = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   JobDetail: { jobId: string };
   CompleteJob: { jobId: string };
+  PhotoViewer: { jobId: string; group: PhotoGroup; photoId: string };
 
   RunMode: { visitId?: string } | undefined;
   DaySummary: undefined;

@@ -13,6 +13,11 @@ const STATUS_BADGES: Record<Job['status'], BadgeProps> = {
   declined: { label: 'Declined', icon: X },
 };
 
-export default function JobStatusBadge({ status }: Pick<Job, 'status'>): ReactElement {
-  return <Badge {...STATUS_BADGES[status]} />;
+type JobStatusBadgeProps = Pick<Job, 'status'> & Pick<BadgeProps, 'maxFontScale'>;
+
+export default function JobStatusBadge({
+  status,
+  maxFontScale,
+}: JobStatusBadgeProps): ReactElement {
+  return <Badge {...STATUS_BADGES[status]} maxFontScale={maxFontScale} />;
 }

@@ -1,11 +1,98 @@
-import type { ReactElement } from 'react';
-import TabHeader from '../../../components/TabHeader';
-import { Screen } from '../../../components/ui';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { buildEmptyDraft, getNotesLength } from '../../../domain/jobDraft';
+import type { JobDraft } from '../../../domain/localRecords';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useServices } from '../../../services/ServicesContext';
+import { useAccountState } from '../../../store/accountStore';
+import { selectIsOnline } from '../../../store/syncSelectors';
+import { useEnqueueAction } from '../../../sync/useEnqueueAction';
+import { showToast } from '../../../utils/toast';
+import { useJob } from '../hooks/useJob';
+import { useJobDraft } from '../hooks/useJobDraft';
+import { getNotesError } from '../jobText';
+import { selectJobWork } from '../jobWorkSelectors';
+import CompleteJobView from './CompleteJobScreen.view';
+import { JobDetail } from './JobDetailScreen';
 
-export default function CompleteJobScreen(): ReactElement {
+export default function CompleteJobScreen({
+  navigation,
+  route,
+}: StackScreenProps<'CompleteJob'>): ReactElement {
+  const { jobId } = route.params;
+  const { haptics } = useServices();
+  const enqueueAction = useEnqueueAction();
+  const jobState = useJob(jobId);
+  const { draft, hasSaveFailed, editor } = useJobDraft(jobId);
+  const isEditable = useAccountState(state => selectJobWork(state, jobId).isEditable);
+  const isOnline = useAccountState(selectIsOnline);
+  const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
+  // Submit closes the job and deletes its draft. This copy keeps the form still while it leaves.
+  const [submittedDraft, setSubmittedDraft] = useState<JobDraft | null>(null);
+
+  const { job, customer } = jobState;
+  if (!job || !(isEditable || submittedDraft)) {
+    return <JobDetail jobId={jobId} jobState={jobState} />;
+  }
+
+  const shownDraft = submittedDraft ?? draft ?? buildEmptyDraft(job.customer_id);
+  const notesError = getNotesError(shownDraft.notes);
+  const isErrorShown = hasTriedSubmit || getNotesLength(shownDraft.notes) > 0;
+
+  const handleChangeNotes = (notes: string): void => {
+    // A keyboard can commit a correction after Submit, which must not start a new draft.
+    if (!submittedDraft) {
+      editor.setNotes(job, notes);
+    }
+  };
+
+  const handleOpenPhoto = (photoId: string): void => {
+    Keyboard.dismiss();
+    navigation.navigate('PhotoViewer', { jobId, group: 'draft', photoId });
+  };
+
+  const handleRemovePhoto = (photoId: string): Promise<void> => {
+    // An open keyboard would cover Undo.
+    Keyboard.dismiss();
+    return editor.removePhoto(photoId);
+  };
+
+  const handleSubmit = async (): Promise<void> => {
+    if (submittedDraft) {
+      return;
+    }
+    if (notesError) {
+      setHasTriedSubmit(true);
+      haptics.playError();
+      return;
+    }
+    setSubmittedDraft(shownDraft);
+    if (!(await editor.submitDraft(job, enqueueAction))) {
+      setSubmittedDraft(null);
+      return;
+    }
+    haptics.playSuccess();
+    navigation.popToTop();
+    showToast({
+      variant: 'success',
+      title: 'Job completed',
+      message: isOnline ? 'Sending it to the office.' : 'It will send when you’re back online.',
+    });
+  };
+
   return (
-    <Screen>
-      <TabHeader title="Complete job" overline="Dayround" />
-    </Screen>
+    <CompleteJobView
+      job={job}
+      customer={customer}
+      draft={shownDraft}
+      notesError={isErrorShown ? notesError : null}
+      isDraftSaved={draft !== null && !hasSaveFailed}
+      isOnline={isOnline}
+      onBack={navigation.goBack}
+      onChangeNotes={handleChangeNotes}
+      onOpenPhoto={handleOpenPhoto}
+      onRemovePhoto={handleRemovePhoto}
+      onSubmit={handleSubmit}
+    />
   );
 }

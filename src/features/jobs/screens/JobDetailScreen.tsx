@@ -1,11 +1,53 @@
-import type { ReactElement } from 'react';
-import TabHeader from '../../../components/TabHeader';
-import { Screen } from '../../../components/ui';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useAccountState } from '../../../store/accountStore';
+import DiscardWorkDialog from '../components/DiscardWorkDialog';
+import { useJob, type JobState } from '../hooks/useJob';
+import { useJobDraft } from '../hooks/useJobDraft';
+import { selectJobWork } from '../jobWorkSelectors';
+import JobDetailView from './JobDetailScreen.view';
 
-export default function JobDetailScreen(): ReactElement {
+interface JobDetailProps {
+  jobId: string;
+  jobState: JobState;
+}
+
+/** Also takes the place of Complete job when its job is withdrawn or closed. */
+export function JobDetail({ jobId, jobState }: JobDetailProps): ReactElement {
+  const navigation = useNavigation();
+  const { draft } = useJobDraft(jobId);
+  const work = useAccountState(state => selectJobWork(state, jobId));
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
   return (
-    <Screen>
-      <TabHeader title="Job" overline="Dayround" />
-    </Screen>
+    <>
+      <JobDetailView
+        jobId={jobId}
+        job={jobState.job}
+        absence={jobState.absence}
+        customer={jobState.customer}
+        draft={draft}
+        work={work}
+        onBack={navigation.goBack}
+        onComplete={() => navigation.navigate('CompleteJob', { jobId })}
+        onDiscard={() => setIsDiscarding(true)}
+        onOpenPhoto={(group, photoId) =>
+          navigation.navigate('PhotoViewer', { jobId, group, photoId })
+        }
+        onOpenTab={screen => navigation.navigate('Tabs', { screen }, { pop: true })}
+        onRetry={jobState.retryNow}
+      />
+      {isDiscarding && <DiscardWorkDialog jobId={jobId} onClose={() => setIsDiscarding(false)} />}
+    </>
   );
+}
+
+function LiveJobDetail({ jobId }: { jobId: string }): ReactElement {
+  return <JobDetail jobId={jobId} jobState={useJob(jobId)} />;
+}
+
+export default function JobDetailScreen({ route }: StackScreenProps<'JobDetail'>): ReactElement {
+  // Navigating to another job from a toast changes the params of this same screen.
+  return <LiveJobDetail key={route.params.jobId} jobId={route.params.jobId} />;
 }

@@ -1,0 +1,207 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { MAX_PHOTO_COUNT, type Job, type PhotoLabel } from '../../domain/documents';
+import {
+  buildCompletionAction,
+  buildEmptyDraft,
+  buildPhotoUploads,
+  isDraftEmpty,
+} from '../../domain/jobDraft';
+import type { JobDraft, LocalPhoto } from '../../domain/localRecords';
+import type { Mutation } from '../../domain/mutations/mutation';
+import type { PhotoFiles, PickedPhoto } from '../../services/device';
+import { getUsedPhotoIds } from '../../sync/retention';
+import type { SyncEngine } from '../../sync/SyncEngine';
+import { UNDO_WINDOW_MS, type Timer } from '../../sync/timing';
+import { generateId } from '../../utils/ids';
+
+interface DraftEditorState {
+  /** The latest edit, until it is in storage. A failed write leaves it here, so nothing is lost. */
+  unsavedDraft: JobDraft | null;
+  hasSaveFailed: boolean;
+  /** The removals that can still be undone, latest first. */
+  removals: { photo: LocalPhoto; index: number; customerId: string }[];
+}
+
+export interface AddPhotosResult {
+  addedCount: number;
+  /** Photos whose file could not be written. */
+  failedCount: number;
+  /** Photos beyond MAX_PHOTO_COUNT. */
+  excessCount: number;
+}
+
+/** Edits one job's draft and its photo files. Each edit shows at once and is then stored. */
+export class JobDraftEditor {
+  readonly store = createStore<DraftEditorState>(() => ({
+    unsavedDraft: null,
+    hasSaveFailed: false,
+    removals: [],
+  }));
+  /** Keeps a new photo from joining a draft that is in the middle of being submitted. */
+  private readonly runInOrder = pLimit(1);
+  private undoTimer: Timer | undefined;
+
+  constructor(
+    private readonly engine: SyncEngine,
+    private readonly photoFiles: PhotoFiles,
+    private readonly jobId: string,
+  ) {}
+
+  setNotes(job: Job, notes: string): Promise<void> {
+    return this.setDraft({ ...(this.getDraft() ?? buildEmptyDraft(job.customer_id)), notes });
+  }
+
+  async addPhotos(job: Job, pickedPhotos: PickedPhoto[]): Promise<AddPhotosResult> {
+    const results = await Promise.allSettled(pickedPhotos.map(photo => this.saveFile(photo)));
+    const photos = results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
+    const addedCount =
+      photos.length > 0 ? await this.runInOrder(() => this.attachPhotos(job, photos)) : 0;
+    await this.deleteUnusedFiles(photos.slice(addedCount));
+    return {
+      addedCount,
+      failedCount: pickedPhotos.length - photos.length,
+      excessCount: photos.length - addedCount,
+    };
+  }
+
+  async setPhotoLabel(photoId: string, label: PhotoLabel | null): Promise<void> {
+    const draft = this.getDraft();
+    if (draft) {
+      const photos = draft.photos.map(photo =>
+        photo.id === photoId ? { ...photo, label } : photo,
+      );
+      await this.setDraft({ ...draft, photos });
+    }
+  }
+
+  async removePhoto(photoId: string): Promise<void> {
+    const draft = this.getDraft();
+    const photo = draft?.photos.find(({ id }) => id === photoId);
+    if (!draft || !photo) {
+      return;
+    }
+    const removal = { photo, index: draft.photos.indexOf(photo), customerId: draft.customer_id };
+    this.store.setState(({ removals }) => ({ removals: [removal, ...removals] }));
+    clearTimeout(this.undoTimer);
+    this.undoTimer = setTimeout(() => this.endUndoWindow(), UNDO_WINDOW_MS);
+    await this.setDraft({ ...draft, photos: draft.photos.filter(other => other !== photo) });
+  }
+
+  /** Restores every photo of the undo window, because a double tap removes two. */
+  async undoRemovals(): Promise<void> {
+    const { removals } = this.store.getState();
+    const [latestRemoval] = removals;
+    if (!latestRemoval) {
+      return;
+    }
+    const draft = this.getDraft() ?? buildEmptyDraft(latestRemoval.customerId);
+    const photos = [...draft.photos];
+    removals.forEach(({ photo, index }) => photos.splice(index, 0, photo));
+    this.store.setState({ removals: [] });
+    await this.setDraft({ ...draft, photos });
+  }
+
+  /** Stores the latest edit. A failure sets `hasSaveFailed` and does not reject. */
+  async saveDraft(): Promise<void> {
+    const { unsavedDraft } = this.store.getState();
+    if (!unsavedDraft) {
+      return;
+    }
+    try {
+      await this.writeRecord(isDraftEmpty(unsavedDraft) ? null : unsavedDraft);
+      if (this.store.getState().unsavedDraft === unsavedDraft) {
+        this.store.setState({ unsavedDraft: null, hasSaveFailed: false });
+      }
+    } catch {
+      this.store.setState({ hasSaveFailed: true });
+    }
+  }
+
+  /** Resolves to the result of `enqueueAction`. The draft is deleted only when that is true. */
+  submitDraft(job: Job, enqueueAction: (action: Mutation[]) => Promise<boolean>): Promise<boolean> {
+    return this.runInOrder(async () => {
+      const emptyDraft = buildEmptyDraft(job.customer_id);
+      const action = buildCompletionAction(job, this.getDraft() ?? emptyDraft, Date.now());
+      const isStored = await enqueueAction(action);
+      if (isStored) {
+        await this.setDraft(emptyDraft);
+        await this.endUndoWindow();
+      }
+      return isStored;
+    });
+  }
+
+  /** Rejects, and keeps the draft, when the storage write fails. */
+  async discardDraft(): Promise<void> {
+    const photos = this.getDraft()?.photos ?? [];
+    await this.writeRecord(null);
+    this.store.setState({ unsavedDraft: null, hasSaveFailed: false });
+    await this.endUndoWindow();
+    await this.deleteUnusedFiles(photos);
+  }
+
+  private getDraft(): JobDraft | undefined {
+    const { records } = this.engine.store.getState();
+    return this.store.getState().unsavedDraft ?? records.jobDrafts.get(this.jobId);
+  }
+
+  private setDraft(unsavedDraft: JobDraft): Promise<void> {
+    this.store.setState({ unsavedDraft });
+    return this.saveDraft();
+  }
+
+  private writeRecord(draft: JobDraft | null): Promise<void> {
+    return this.engine.records.updateRecord('jobDrafts', this.jobId, () => draft);
+  }
+
+  private async saveFile({ uri, width, height }: PickedPhoto): Promise<LocalPhoto> {
+    const photo = { id: generateId(), width, height, taken_at: Date.now(), label: null };
+    await this.photoFiles.savePhoto(this.engine.store.getState().profile.id, photo.id, uri);
+    return photo;
+  }
+
+  /** Resolves to the number of `photos`, from the first, that the job now has. */
+  private async attachPhotos(job: Job, photos: LocalPhoto[]): Promise<number> {
+    if (await this.enqueueIfSubmitted(job, photos)) {
+      return photos.length;
+    }
+    const draft = this.getDraft() ?? buildEmptyDraft(job.customer_id);
+    const allPhotos = [...draft.photos, ...photos].slice(0, MAX_PHOTO_COUNT);
+    if (allPhotos.length + this.store.getState().removals.length > MAX_PHOTO_COUNT) {
+      this.endUndoWindow();
+    }
+    await this.setDraft({ ...draft, photos: allPhotos });
+    return allPhotos.length - draft.photos.length;
+  }
+
+  /** Photos that were still being resized at Submit follow the completion into the outbox. */
+  private async enqueueIfSubmitted(job: Job, photos: LocalPhoto[]): Promise<boolean> {
+    const status = this.engine.store.getState().documents.jobs.get(job.id)?.status;
+    if (status !== 'completed' || this.getDraft()) {
+      return false;
+    }
+    return this.engine.actions.enqueueAction(buildPhotoUploads(job, photos)).then(
+      ({ outcome }) => outcome === 'stored',
+      () => false,
+    );
+  }
+
+  private endUndoWindow(): Promise<void> {
+    const { removals } = this.store.getState();
+    clearTimeout(this.undoTimer);
+    this.store.setState({ removals: [] });
+    return this.deleteUnusedFiles(removals.map(({ photo }) => photo));
+  }
+
+  /** A file that cannot be deleted now is deleted by the engine's next clean-up. */
+  private async deleteUnusedFiles(photos: LocalPhoto[]): Promise<void> {
+    const state = this.engine.store.getState();
+    const usedIds = getUsedPhotoIds(state);
+    await Promise.allSettled(
+      photos
+        .filter(({ id }) => !usedIds.has(id))
+        .map(({ id }) => this.photoFiles.deletePhoto(state.profile.id, id)),
+    );
+  }
+}

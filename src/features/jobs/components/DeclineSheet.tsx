@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import ReasonSheet from '../../../components/ReasonSheet';
+import type { Job } from '../../../domain/documents';
+import { buildJobPayload } from '../../../domain/jobDraft';
+import { useAccountState } from '../../../store/accountStore';
+import { useEnqueueAction } from '../../../sync/useEnqueueAction';
+import { getCustomerName } from '../../../utils/customers';
+import { joinDetails } from '../../../utils/text';
+import { formatJobSchedule } from '../jobText';
+
+const PRESET_REASONS = ['Fully booked', 'Too far away', 'Not my trade', 'Not working'];
+
+interface DeclineSheetProps {
+  job: Job;
+  onClose: () => void;
+}
+
+export default function DeclineSheet({ job, onClose }: DeclineSheetProps): ReactElement {
+  const enqueueAction = useEnqueueAction();
+  const today = useAccountState(state => state.today);
+  const customer = useAccountState(state => state.documents.customers.get(job.customer_id));
+  const isOffered = useAccountState(
+    state => state.documents.jobs.get(job.id)?.status === 'offered',
+  );
+
+  async function handleConfirm(reason: string | null): Promise<void> {
+    const payload = { ...buildJobPayload(job), reason };
+    const isStored = await enqueueAction([{ kind: 'declineJob', payload }]);
+    // Only a failed save leaves the sheet open, so that the reason can be sent again.
+    if (isStored || !isOffered) {
+      onClose();
+    }
+  }
+
+  return (
+    <ReasonSheet
+      title="Decline this job?"
+      subtitle={joinDetails([getCustomerName(customer), formatJobSchedule(job, today)])}
+      presets={PRESET_REASONS}
+      confirmLabel="Decline job"
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    />
+  );
+}

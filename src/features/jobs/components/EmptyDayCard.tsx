@@ -1,0 +1,47 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactElement } from 'react';
+import { Button, EmptyState } from '../../../components/ui';
+import VanIllustration from '../../../components/VanIllustration';
+import { countDaysBetween, type CalendarDate } from '../../../domain/dates';
+import { formatDate } from '../../../utils/dateText';
+import { formatCount } from '../../../utils/text';
+import type { NextWorkDay } from '../selectors';
+
+interface EmptyDayCardProps {
+  today: CalendarDate;
+  nextWorkDay: NextWorkDay | null;
+  onOpenDay: (date: CalendarDate) => void;
+}
+
+function formatUpcomingDay(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDaysBetween(today, date);
+  return dayCount === 1 ? 'tomorrow' : formatDate(date, dayCount < 7 ? 'EEEE' : 'EEE d MMM');
+}
+
+export default function EmptyDayCard({
+  today,
+  nextWorkDay,
+  onOpenDay,
+}: EmptyDayCardProps): ReactElement {
+  const dayName = nextWorkDay && formatUpcomingDay(nextWorkDay.date, today);
+  return (
+    <EmptyState
+      picture={<VanIllustration />}
+      title="No jobs today."
+      message={
+        nextWorkDay
+          ? `Next up is ${dayName}: ${formatCount(nextWorkDay.jobCount, 'job')}.`
+          : 'New jobs from the office will appear here.'
+      }
+    >
+      {nextWorkDay && (
+        <Button
+          label={`See ${dayName}`}
+          icon={CalendarDays}
+          variant="tinted"
+          onPress={() => onOpenDay(nextWorkDay.date)}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card, SectionHeader, Text } from '../../../components/ui';
+
+interface NotesSectionProps {
+  title: string;
+  notes: string;
+  children?: ReactNode;
+}
+
+/** The notes are selectable, so that the worker can copy those that could not be sent. */
+export default function NotesSection({ title, notes, children }: NotesSectionProps): ReactElement {
+  const text = notes.trim();
+  return (
+    <>
+      <SectionHeader title={title} />
+      <Card>
+        {text ? <Text selectable>{text}</Text> : null}
+        {children}
+      </Card>
+    </>
+  );
+}

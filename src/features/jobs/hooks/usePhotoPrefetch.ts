@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useServices } from '../../../services/ServicesContext';
+import { useAccountState } from '../../../store/accountStore';
+import { selectIsOnline } from '../../../store/syncSelectors';
+import { selectOpenJobPhotos } from '../jobWorkSelectors';
+import { prefetchPhoto } from '../photoUrlCache';
+
+/** Downloads the photos of the next jobs while there is signal, so that they show without it. */
+export function usePhotoPrefetch(): void {
+  const { mediaStore } = useServices();
+  const photos = useAccountState(useShallow(selectOpenJobPhotos));
+  const isOnline = useAccountState(selectIsOnline);
+
+  useEffect(() => {
+    if (mediaStore && isOnline) {
+      photos.forEach(photo => prefetchPhoto(mediaStore, photo));
+    }
+  }, [mediaStore, isOnline, photos]);
+}

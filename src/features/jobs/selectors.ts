@@ -1,0 +1,91 @@
+import { createSelector } from 'reselect';
+import type { CalendarDate } from '../../domain/dates';
+import type { Job } from '../../domain/documents';
+import { isJobOpen, sortJobs } from '../../domain/schedule';
+import type { AccountState } from '../../store/accountStore';
+import { selectDayJobs, selectJobsByDate } from '../../store/scheduleSelectors';
+
+/** Notes and photos on the phone whose job is withdrawn, or was closed without them. */
+export interface OrphanedWork {
+  jobId: string;
+  customerId: string;
+}
+
+export interface NextWorkDay {
+  date: CalendarDate;
+  jobCount: number;
+}
+
+export interface JobsToday {
+  today: CalendarDate;
+  /** Of every date. */
+  offers: Job[];
+  /** Today's jobs, without the offers. */
+  dayJobs: Job[];
+  /** Accepted or in progress, and dated before today. */
+  overdueJobs: Job[];
+  orphanedWork: OrphanedWork[];
+  nextWorkDay: NextWorkDay | null;
+}
+
+/** Declined jobs are listed, but are not work. */
+export function countAssignedJobs(jobs: readonly Job[]): number {
+  return jobs.filter(job => job.status !== 'declined').length;
+}
+
+const selectOpenJobs = createSelector([(state: AccountState) => state.documents.jobs], jobs =>
+  sortJobs(Array.from(jobs.values()).filter(isJobOpen)),
+);
+
+const selectNextWorkDay = createSelector(
+  [selectJobsByDate, (state: AccountState) => state.today],
+  (jobsByDate, today): NextWorkDay | null =>
+    [...jobsByDate.keys()]
+      .filter(date => date > today)
+      .sort()
+      .map(date => ({ date, jobCount: countAssignedJobs(jobsByDate.get(date) ?? []) }))
+      .find(day => day.jobCount > 0) ?? null,
+);
+
+const selectOrphanedWork = createSelector(
+  [
+    (state: AccountState) => state.documents.jobs,
+    (state: AccountState) => state.records.jobDrafts,
+    (state: AccountState) => state.outbox,
+    (state: AccountState) => state.today,
+  ],
+  (jobs, drafts, outbox, today): OrphanedWork[] => {
+    const customerIdByJobId = new Map<string, string>();
+    drafts.forEach((draft, jobId) => customerIdByJobId.set(jobId, draft.customer_id));
+    for (const { kind, status, payload } of outbox) {
+      if (kind === 'completeJob' && (status === 'failed' || !jobs.has(payload.job_id))) {
+        customerIdByJobId.set(payload.job_id, payload.customer_id);
+      }
+    }
+    return [...customerIdByJobId]
+      .map(([jobId, customerId]) => ({ jobId, customerId }))
+      .filter(({ jobId }) => {
+        // A closed job of today still has its own row.
+        const job = jobs.get(jobId);
+        return !job || (!isJobOpen(job) && job.date !== today);
+      });
+  },
+);
+
+export const selectJobsToday = createSelector(
+  [
+    selectOpenJobs,
+    (state: AccountState) => selectDayJobs(state, state.today),
+    selectOrphanedWork,
+    selectNextWorkDay,
+    (state: AccountState) => state.today,
+  ],
+  (openJobs, dayJobs, orphanedWork, nextWorkDay, today): JobsToday => ({
+    today,
+    offers: openJobs.filter(job => job.status === 'offered'),
+    dayJobs: dayJobs.filter(job => job.status !== 'offered'),
+    overdueJobs: openJobs.filter(job => job.status !== 'offered' && job.date < today),
+    orphanedWork,
+    nextWorkDay,
+  }),
+);
