@@ -7,6 +7,7 @@ import type { PaymentGateway } from '../src/services/vendors';
 import { LOOPBACK_HOST } from './config';
 import { connectToEmulators } from './emulatorBackend';
 import { createDiskMediaStore } from './fakes/diskMediaStore';
+import { createPollingPushGateway } from './fakes/pollingPushGateway';
 
 /** The services of a debug build: the real device, the Firebase emulators and fake vendors. */
 export function createDebugServices(paymentGateway: PaymentGateway): Services {
@@ -16,6 +17,6 @@ export function createDebugServices(paymentGateway: PaymentGateway): Services {
     backend: createFirebaseBackend(connectToEmulators({ persistence: authPersistence, host })),
     paymentGateway,
     mediaStore: createDiskMediaStore(host),
-    pushGateway: null,
+    pushGateway: createPollingPushGateway(host),
   };
 }

@@ -21,6 +21,8 @@ import { listScenarioDocuments, type Scenario } from '../data/scenario';
 export class MemoryServer implements AdminDatabase {
   documents = EMPTY_DOCUMENT_SET;
   readonly profiles = new Map<string, Profile>();
+  /** By `<uid>/<installation id>`. */
+  readonly pushTokens = new Map<string, string>();
   private readonly listeners = new Set<() => void>();
   private readonly runInOrder = pLimit(1);
   private lastCommitTime = 0;

@@ -70,6 +70,12 @@ export function createMemoryAccountApi(server: MemoryServer, profile: Profile): 
         computePlan(async key => hideUnreadable(key.collection, await read(key))),
       ),
     applyBalanceMutations: mutations => applyBalanceBatch(server, profile, mutations),
+    async savePushToken(installationId, token) {
+      server.pushTokens.set(`${profile.id}/${installationId}`, token);
+    },
+    async deletePushToken(installationId) {
+      server.pushTokens.delete(`${profile.id}/${installationId}`);
+    },
     restartConnection: async () => {},
   };
 }

@@ -11,7 +11,7 @@ type Request<Args extends unknown[], Result> = (...args: Args) => Promise<Result
 
 /** Cuts `services` off from every server while the `isOffline` setting is on. */
 export function addOfflineSwitch(services: Services, settings: DevSettingsStore): Services {
-  const { backend, connectivity, mediaStore } = services;
+  const { backend, connectivity, mediaStore, pushGateway } = services;
 
   function guardRequest<Args extends unknown[], Result>(
     request: Request<Args, Result>,
@@ -20,13 +20,13 @@ export function addOfflineSwitch(services: Services, settings: DevSettingsStore)
     return (...args) => (settings.getState().isOffline ? Promise.reject(error) : request(...args));
   }
 
-  function subscribeWhileOnline(subscribe: () => Unsubscribe, onOffline: () => void): Unsubscribe {
+  function subscribeWhileOnline(subscribe: () => Unsubscribe, onOffline?: () => void): Unsubscribe {
     let unsubscribe: Unsubscribe | undefined;
     function applySetting(): void {
       unsubscribe?.();
       unsubscribe = undefined;
       if (settings.getState().isOffline) {
-        onOffline();
+        onOffline?.();
       } else {
         unsubscribe = subscribe();
       }
@@ -51,6 +51,8 @@ export function addOfflineSwitch(services: Services, settings: DevSettingsStore)
       fetchDocuments: guardRequest(api.fetchDocuments),
       commitPlan: guardRequest(api.commitPlan),
       applyBalanceMutations: guardRequest(api.applyBalanceMutations),
+      savePushToken: guardRequest(api.savePushToken),
+      deletePushToken: guardRequest(api.deletePushToken),
       restartConnection: api.restartConnection,
     };
   }
@@ -77,6 +79,10 @@ export function addOfflineSwitch(services: Services, settings: DevSettingsStore)
       ...mediaStore,
       upload: guardRequest(mediaStore.upload),
       remove: guardRequest(mediaStore.remove),
+    },
+    pushGateway: pushGateway && {
+      register: guardRequest(() => pushGateway.register()),
+      onMessage: listener => subscribeWhileOnline(() => pushGateway.onMessage(listener)),
     },
   };
 }

@@ -12,6 +12,7 @@ import { createDiskMediaStore } from '../fakes/diskMediaStore';
 import FakeDatePicker from '../fakes/FakeDatePicker';
 import FakeMapView from '../fakes/FakeMapView';
 import { addOfflineSwitch } from '../fakes/offlineSwitch';
+import { createPollingPushGateway } from '../fakes/pollingPushGateway';
 import { createBrowserCamera } from './browserCamera';
 import { browserPhotoFiles } from './browserPhotoFiles';
 
@@ -43,7 +44,7 @@ export function createBrowserServices(
     MapView: FakeMapView,
     paymentGateway,
     mediaStore: createDiskMediaStore(),
-    pushGateway: null,
+    pushGateway: createPollingPushGateway(),
   };
   return addOfflineSwitch(services, settings);
 }

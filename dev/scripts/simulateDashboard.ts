@@ -1,4 +1,6 @@
+import type { DocumentData } from 'firebase-admin/firestore';
 import { parseArgs } from 'node:util';
+import { z } from 'zod';
 import { createAdminDatabase } from '../../functions/src/adminDatabase';
 import { getToday } from '../../src/domain/dates';
 import type { Profile } from '../../src/domain/documents';
@@ -17,8 +19,7 @@ import {
   readDocument,
   updateDocument,
 } from '../server/emulatorAdmin';
-import { z } from 'zod';
-import type { DocumentData } from 'firebase-admin/firestore';
+import { sendPush } from '../server/sendPush';
 
 const USAGE = `Usage: npm run simulate-dashboard -- <action> [options], while npm run dev is running
 
@@ -87,6 +88,7 @@ async function offerJob(options: Options): Promise<string> {
     description: options.text ?? 'No heating since this morning. Boiler will not light.',
   });
   await putDocument('jobs', assignToProfile(job, ENGINEER_PROFILE));
+  await sendPush(ENGINEER_PROFILE.id, { title: 'New job', target: { type: 'job', id: job.id } });
   return `Offered a job at ${customer.name}`;
 }
 
@@ -121,6 +123,10 @@ async function sendMessage(options: Options): Promise<string> {
     body: options.text ?? 'Please skip us this time, we have scaffolding up.',
   });
   await putDocument('messages', assignToProfile(message, CLEANER_PROFILE));
+  await sendPush(CLEANER_PROFILE.id, {
+    title: 'New reply',
+    target: { type: 'message', id: message.id },
+  });
   return `Sent a reply from ${customer.name}`;
 }
 

@@ -8,6 +8,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { LOOPBACK_HOST, PORTS } from '../config';
 import { SAMPLE_PHOTOS } from '../data/samplePhotos';
+import { createPushRouter } from './pushRouter';
 
 export const MEDIA_DIRECTORY = path.join(tmpdir(), 'dayround-media');
 
@@ -39,6 +40,7 @@ export async function startVendorServer(): Promise<Server> {
       await rm(getMediaFilePath(request.params.key), { force: true });
       response.sendStatus(204);
     });
+  app.use('/push', createPushRouter());
 
   const server = app.listen(PORTS.vendorServer, LOOPBACK_HOST);
   await once(server, 'listening');

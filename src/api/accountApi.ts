@@ -2,6 +2,7 @@ import type { Profile } from '../domain/documents';
 import type { AccountApi } from '../services/backend';
 import type { FirebaseClients } from './firebaseBackend';
 import { restartConnection, subscribeToQuery } from './listeners';
+import { deletePushToken, savePushToken } from './pushTokens';
 import { fetchDocuments, fetchQuery } from './reads';
 import { applyBalanceMutations, commitPlan } from './writes';
 
@@ -26,6 +27,10 @@ export function createAccountApi(
     commitPlan: computePlan => runAsAccount(() => commitPlan(firestore, profile, computePlan)),
     applyBalanceMutations: mutations =>
       runAsAccount(() => applyBalanceMutations(functions, mutations)),
+    savePushToken: (installationId, token) =>
+      runAsAccount(() => savePushToken(firestore, profile, installationId, token)),
+    deletePushToken: installationId =>
+      runAsAccount(() => deletePushToken(firestore, profile, installationId)),
     restartConnection: () => restartConnection(firestore),
   };
 }

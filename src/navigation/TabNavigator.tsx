@@ -9,6 +9,7 @@ import { SettingsScreen, useRejectionToasts } from '../features/settings';
 import { useAccountState } from '../store/accountStore';
 import type { TabRoutes } from './routes';
 import TabBar from './TabBar';
+import { usePushToasts } from './usePushToasts';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -18,6 +19,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export default function TabNavigator(): ReactElement {
   const isRoundWorker = useAccountState(state => state.profile.role === 'round');
+  usePushToasts();
   useRejectionToasts();
 
   return (

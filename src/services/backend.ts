@@ -55,6 +55,9 @@ export interface AccountApi {
   /** Computes a plan and commits its writes in one transaction. */
   commitPlan(computePlan: PlanComputation): Promise<MutationPlan>;
   applyBalanceMutations(mutations: BalanceMutation[]): Promise<BalanceResponse>;
+  /** Offline, this and deletePushToken stay unsettled. They reach the server in call order. */
+  savePushToken(installationId: string, token: string): Promise<void>;
+  deletePushToken(installationId: string): Promise<void>;
   /** Reopens the listeners' connection without waiting for the SDK's backoff. */
   restartConnection(): Promise<void>;
 }

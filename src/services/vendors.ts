@@ -18,9 +18,13 @@ export interface MediaStore {
   getUrl(storageKey: string): Promise<string>;
 }
 
+/**
+ * Carries no customer data, because an offline sign-out leaves the phone's token on the server and
+ * the system shows a notification whoever is signed in. The app reads the details from Firestore.
+ */
 export interface PushMessage {
+  /** "New job", "New reply". */
   title: string;
-  body: string;
   target: { type: 'job' | 'message'; id: string };
 }
 

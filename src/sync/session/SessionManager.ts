@@ -3,11 +3,15 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Profile } from '../../domain/documents';
 import { AuthError, type Unsubscribe } from '../../services/backend';
+import type { Services } from '../../services/services';
+import { PushRegistration } from '../push/PushRegistration';
 import { RetryLoop } from '../RetryLoop';
 import { SyncEngine, type SyncServices } from '../SyncEngine';
 import { applyTimeout, isTimeout } from '../timing';
 import { eraseAccount } from './eraseAccount';
 import { deleteSession, readSession, writeSession } from './storedSession';
+
+type SessionServices = SyncServices & Pick<Services, 'pushGateway'>;
 
 export type Session =
   | { status: 'loading' }
@@ -36,9 +40,10 @@ export class SessionManager {
   readonly store = createStore<{ session: Session }>(() => ({ session: { status: 'loading' } }));
   private readonly runInOrder = pLimit(1);
   private profileLoop: RetryLoop | undefined;
+  private pushRegistration: PushRegistration | null = null;
   private unsubscribeFromUser: Unsubscribe | undefined;
 
-  constructor(private readonly services: SyncServices) {}
+  constructor(private readonly services: SessionServices) {}
 
   restoreSession(): Promise<void> {
     return this.runInOrder(async () => {
@@ -83,6 +88,7 @@ export class SessionManager {
         return;
       }
       await this.closeAccount();
+      await this.pushRegistration?.deleteToken();
       try {
         await eraseAccount(this.services, profile.id);
         await deleteSession(this.services.storage);
@@ -114,10 +120,14 @@ export class SessionManager {
     engine.start();
     this.setSession({ status: 'signedIn', engine });
 
+    const { backend, pushGateway, storage } = this.services;
     this.profileLoop = new RetryLoop(() => this.refreshProfile(engine).then(() => false));
-    this.unsubscribeFromUser = this.services.backend.subscribeToUser(uid => {
+    this.pushRegistration =
+      pushGateway && new PushRegistration(pushGateway, storage, backend.createAccountApi(profile));
+    this.unsubscribeFromUser = backend.subscribeToUser(uid => {
       if (uid === profile.id) {
         this.profileLoop?.requestRun();
+        this.pushRegistration?.start();
       } else {
         this.expireSession(engine);
       }
@@ -127,6 +137,7 @@ export class SessionManager {
   private async closeAccount(): Promise<void> {
     this.unsubscribeFromUser?.();
     this.profileLoop?.stop();
+    this.pushRegistration?.stop();
     await this.getEngine()?.close();
   }
 
