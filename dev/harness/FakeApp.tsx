@@ -16,6 +16,7 @@ export interface FakeAppOptions extends FakePhoneOptions {
   /** Runs before the first render, to enqueue actions, store drafts or change the server. */
   preparePhone?: (phone: FakePhone) => unknown;
   tab?: keyof TabRoutes;
+  tabParams?: TabRoutes[keyof TabRoutes];
   /** Screens pushed over the tabs, bottom first. */
   routes?: StackRoute[];
   /** Rendered over the screen, inside the app's providers: an open sheet or dialog. */
@@ -39,14 +40,14 @@ export async function startAppPhone(options: FakeAppOptions): Promise<FakePhone>
 
 interface FakeAppProps {
   phone: FakePhone;
-  options: Pick<FakeAppOptions, 'tab' | 'routes' | 'overlay' | 'content'>;
+  options: Pick<FakeAppOptions, 'tab' | 'tabParams' | 'routes' | 'overlay' | 'content'>;
 }
 
 /** The whole app on a FakePhone, opened at the screen that `options` names. */
 export default function FakeApp({ phone, options }: FakeAppProps): ReactElement {
-  const { tab = 'Today', routes = [], overlay, content = <RootNavigator /> } = options;
+  const { tab = 'Today', tabParams, routes = [], overlay, content = <RootNavigator /> } = options;
   const navigationState: InitialState = {
-    routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, ...routes],
+    routes: [{ name: 'Tabs', state: { routes: [{ name: tab, params: tabParams }] } }, ...routes],
   };
   return (
     <AppProviders

@@ -41,7 +41,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
             role="tab"
             aria-selected={isSelected}
             aria-label={hasCounter ? `${label}, ${unreadCount} unread` : label}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => navigation.navigate(route.name, route.params)}
             style={styles.tab}
           >
             <Icon icon={icon} size={24} color={color} strokeWidth={isSelected ? 2.25 : 1.75} />
