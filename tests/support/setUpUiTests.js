@@ -1,5 +1,11 @@
 require('react-native-reanimated').setUpTests();
 
+// Its first import installs the fake timers again at the real time, which would date any scenario
+// that a test or story builds at module level.
+const startTime = Date.now();
+require('@testing-library/react-native');
+jest.setSystemTime(startTime);
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
