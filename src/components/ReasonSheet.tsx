@@ -6,29 +6,49 @@ import { Button, Chip, Sheet, Stack, Text, TextField } from './ui';
 
 interface ReasonFormProps {
   presets: string[];
+  /** When set, a tap on a preset confirms at once, and this text above the presets says so. */
+  oneTapLabel?: string;
   confirmLabel: string;
   /** Receives the chosen preset and the typed text joined, or null when there is neither. */
   onConfirm: (reason: string | null) => unknown;
 }
 
-function ReasonForm({ presets, confirmLabel, onConfirm }: ReasonFormProps): ReactElement {
+function joinReason(preset: string | null, text: string): string {
+  return [preset, text.trim()].filter(Boolean).join(': ');
+}
+
+function ReasonForm({
+  presets,
+  oneTapLabel,
+  confirmLabel,
+  onConfirm,
+}: ReasonFormProps): ReactElement {
   const [selectedPreset, setSelectedPreset] = useState<string | null>(null);
   const [text, setText] = useState('');
-  const reason = [selectedPreset, text.trim()].filter(Boolean).join(': ');
+  const reason = joinReason(selectedPreset, text);
   const excessCount = reason.length - MAX_REASON_LENGTH;
   const error =
     excessCount > 0 ? `That reason is ${formatCount(excessCount, 'character')} too long.` : null;
 
+  async function handlePressPreset(preset: string): Promise<void> {
+    const presetReason = joinReason(preset, text);
+    if (oneTapLabel && presetReason.length <= MAX_REASON_LENGTH) {
+      await onConfirm(presetReason);
+    } else {
+      setSelectedPreset(preset === selectedPreset ? null : preset);
+    }
+  }
+
   return (
     <>
-      <Text variant="label">Reason (optional)</Text>
+      <Text variant="label">{oneTapLabel ?? 'Reason (optional)'}</Text>
       <Stack direction="row" gap={SPACING.controlGap} isWrapping>
         {presets.map(preset => (
           <Chip
             key={preset}
             label={preset}
-            isSelected={preset === selectedPreset}
-            onPress={() => setSelectedPreset(preset === selectedPreset ? null : preset)}
+            isSelected={oneTapLabel && !selectedPreset ? undefined : preset === selectedPreset}
+            onPress={() => handlePressPreset(preset)}
           />
         ))}
       </Stack>
