@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -61,7 +62,8 @@ export default function SyncStatusBadge({ isCompact }: SyncStatusBadgeProps): Re
   if (isCompact) {
     return (
       <IconButton
-        icon={icon}
+        // Without its label, a plain tick would look like a button that confirms something.
+        icon={icon === Check ? CloudCheck : icon}
         label={label}
         color={foreground}
         variant="floating"
