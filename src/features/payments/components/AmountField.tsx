@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Pressable, type TextInput, type TextInputProps } from 'react-native';
 import { FieldError, Icon, Input, Stack, Text } from '../../../components/ui';
 import { getCurrencySymbol } from '../../../domain/money';
@@ -10,8 +10,12 @@ import {
   RADII,
   SIZES,
   SPACING,
+  TRANSITION_MS,
   TYPOGRAPHY,
 } from '../../../theme';
+
+/** The field's sheet must be on screen before the field takes focus. */
+const AUTO_FOCUS_DELAY_MS = 2 * TRANSITION_MS;
 
 interface AmountFieldProps extends Pick<
   TextInputProps,
@@ -27,12 +31,20 @@ interface AmountFieldProps extends Pick<
 export default function AmountField({
   label,
   error,
+  autoFocus,
   ...inputProps
 }: AmountFieldProps): ReactElement {
   const styles = useStyles();
   const symbol = getCurrencySymbol(useAccountState(state => state.profile.currency));
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (autoFocus) {
+      const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [autoFocus]);
 
   return (
     <Stack gap={SPACING.controlGap}>
