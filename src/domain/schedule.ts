@@ -6,6 +6,12 @@ export interface DayTotals {
   valuePence: number;
 }
 
+export interface DayProgress {
+  counts: Record<Visit['status'], number>;
+  /** The value of the done visits. */
+  donePence: number;
+}
+
 /** Sorts after every HH:mm time. */
 const UNTIMED = '99:99';
 
@@ -38,9 +44,30 @@ export function sortVisits(visits: readonly Visit[]): Visit[] {
   ];
 }
 
-/** An open visit is uncharged, and can still be completed or moved. */
-export function isVisitOpen(visit: Visit): boolean {
-  return visit.status === 'scheduled' || visit.status === 'skipped';
+export function getDayProgress(visits: readonly Visit[]): DayProgress {
+  const counts = { scheduled: 0, done: 0, skipped: 0, moved: 0 };
+  let donePence = 0;
+  for (const { status, price_pence } of visits) {
+    counts[status] += 1;
+    donePence += status === 'done' ? price_pence : 0;
+  }
+  return { counts, donePence };
+}
+
+export function isVisitScheduled(visit: Visit): boolean {
+  return visit.status === 'scheduled';
+}
+
+/** The first scheduled visit at or after `startVisitId`, wrapping round to the start of `visits`. */
+export function findScheduledVisit(
+  visits: readonly Visit[],
+  startVisitId: string | undefined,
+): Visit | undefined {
+  const startIndex = visits.findIndex(visit => visit.id === startVisitId);
+  return (
+    visits.find((visit, index) => index >= startIndex && isVisitScheduled(visit)) ??
+    visits.find(isVisitScheduled)
+  );
 }
 
 export function isJobOpen(job: Job): boolean {

@@ -25,6 +25,21 @@ export function formatRelativeDate(date: CalendarDate, today: CalendarDate): str
   }
 }
 
+/** For mid-sentence: "today", "tomorrow", "Thursday" within a week, and otherwise "Thu 28 Jan". */
+export function formatDayName(date: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDaysBetween(today, date);
+  switch (dayCount) {
+    case -1:
+      return 'yesterday';
+    case 0:
+      return 'today';
+    case 1:
+      return 'tomorrow';
+    default:
+      return formatDate(date, Math.abs(dayCount) < 7 ? 'EEEE' : 'EEE d MMM');
+  }
+}
+
 /** "08:24". */
 export function formatTime(epochMs: number): string {
   return format(epochMs, 'HH:mm');

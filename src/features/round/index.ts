@@ -4,4 +4,4 @@ export { default as VisitUndoBar } from './components/VisitUndoBar';
 export { default as DaySummaryScreen } from './screens/DaySummaryScreen';
 export { default as RoundTodayScreen } from './screens/RoundTodayScreen';
 export { default as RunModeScreen } from './screens/RunModeScreen';
-export { selectVisitRows, type VisitRowData } from './selectors';
+export { selectVisitRows, type VisitRowData } from './visitRows';

@@ -1,49 +1,185 @@
-import { createSelector } from 'reselect';
+import { createSelector, createStructuredSelector } from 'reselect';
+import { compareStrings } from '../../domain/compare';
+import { addCalendarDays, getDayStart, type CalendarDate } from '../../domain/dates';
 import type { Customer, Visit } from '../../domain/documents';
+import { buildWeekQuery, CUSTOMERS_QUERY } from '../../domain/queries';
+import {
+  findScheduledVisit,
+  getDayProgress,
+  getDayTotals,
+  isVisitScheduled,
+  sortVisits,
+} from '../../domain/schedule';
+import { findDayPayments, getDayTakings } from '../../domain/takings';
 import type { AccountState } from '../../store/accountStore';
 import { selectMessages } from '../../store/messageSelectors';
-import { selectDayVisits } from '../../store/scheduleSelectors';
+import {
+  selectDayTotals,
+  selectDayVisits,
+  selectVisitsByDate,
+} from '../../store/scheduleSelectors';
+import { selectQueryStatus, type QueryStatus } from '../../store/syncSelectors';
+import { selectVisitRows } from './visitRows';
 
-/** Each field is a document or a primitive, so a row that is spread as props is memoised. */
-export interface VisitRowData {
+const RECENT_MESSAGE_DAY_COUNT = 3;
+
+function selectDate(_state: AccountState, date: CalendarDate): CalendarDate {
+  return date;
+}
+
+const selectDayQueryKeys = createSelector([selectDate], date => [
+  buildWeekQuery('round', date).key,
+  CUSTOMERS_QUERY.key,
+]);
+
+function selectDayQueryStatus(state: AccountState, date: CalendarDate): QueryStatus {
+  return selectQueryStatus(state, selectDayQueryKeys(state, date));
+}
+
+const selectDayProgress = createSelector([selectDayVisits], getDayProgress);
+
+const selectDayPayments = createSelector(
+  [
+    (state: AccountState) => state.documents.payments,
+    (state: AccountState) => state.profile.id,
+    selectDate,
+  ],
+  findDayPayments,
+);
+
+const selectDayTakings = createSelector(
+  [selectDayVisits, (state: AccountState) => state.documents.customers, selectDayPayments],
+  getDayTakings,
+);
+
+/** Undefined when the day has no scheduled visit. */
+export function selectResumeVisitId(state: AccountState, date: CalendarDate): string | undefined {
+  const storedVisitId = state.records.runPositions.get(date)?.visit_id;
+  return findScheduledVisit(selectDayVisits(state, date), storedVisitId)?.id;
+}
+
+/** A move does not count, because it can be made days in advance. */
+function selectIsDayStarted(state: AccountState, date: CalendarDate): boolean {
+  const { counts } = selectDayProgress(state, date);
+  return state.records.runPositions.has(date) || counts.done + counts.skipped > 0;
+}
+
+const selectRoundNames = createSelector(
+  [selectDayVisits, (state: AccountState) => state.documents.rounds],
+  (visits, rounds) =>
+    [...new Set(visits.map(visit => visit.round_id))].map(id => rounds.get(id)?.name),
+);
+
+/** Oldest day first, each in round order. */
+const selectOverdueVisits = createSelector(
+  [selectVisitsByDate, selectDate],
+  (visitsByDate, today) =>
+    [...visitsByDate]
+      .filter(([date, visits]) => date < today && visits.some(isVisitScheduled))
+      .sort(([first], [second]) => compareStrings(first, second))
+      .flatMap(([, visits]) => sortVisits(visits).filter(isVisitScheduled)),
+);
+
+const selectNextWorkDay = createSelector(
+  [selectVisitsByDate, selectDate],
+  (visitsByDate, today) => {
+    const [nextDay] = [...visitsByDate]
+      .filter(([date, visits]) => date > today && visits.some(isVisitScheduled))
+      .sort(([first], [second]) => compareStrings(first, second));
+    return nextDay ? { date: nextDay[0], ...getDayTotals(nextDay[1]) } : null;
+  },
+);
+
+/** Takes the state and today's date. */
+export const selectRoundToday = createStructuredSelector({
+  date: selectDate,
+  queryStatus: selectDayQueryStatus,
+  rows: selectVisitRows,
+  roundNames: selectRoundNames,
+  totals: selectDayTotals,
+  progress: selectDayProgress,
+  isStarted: selectIsDayStarted,
+  resumeVisitId: selectResumeVisitId,
+  overdueVisits: selectOverdueVisits,
+  nextWorkDay: selectNextWorkDay,
+  malformedDocumentCount: (state: AccountState) => state.malformedDocumentCount,
+});
+
+export type RoundTodayData = ReturnType<typeof selectRoundToday>;
+
+const selectRecentMessages = createSelector([selectMessages, selectDate], (messages, date) => {
+  const startMs = getDayStart(addCalendarDays(date, -RECENT_MESSAGE_DAY_COUNT)).getTime();
+  return messages.filter(message => message.received_at >= startMs);
+});
+
+/** Takes the state, a date and the id of the visit to show. */
+export const selectRunMode = createSelector(
+  [
+    selectDayQueryStatus,
+    selectVisitRows,
+    selectDayProgress,
+    selectDayTakings,
+    selectRecentMessages,
+    (_state: AccountState, _date: CalendarDate, visitId: string | undefined) => visitId,
+  ],
+  (queryStatus, rows, progress, takings, messages, visitId) => {
+    const index = rows.findIndex(row => row.visit.id === visitId);
+    const currentRow = rows[index];
+    return {
+      queryStatus,
+      rows,
+      progress,
+      takings,
+      currentRow,
+      previousRow: rows[index - 1],
+      nextRow: rows[index + 1],
+      messages: messages.filter(message => message.customer_id === currentRow?.visit.customer_id),
+    };
+  },
+);
+
+export type RunModeData = ReturnType<typeof selectRunMode>;
+
+export interface SummaryRowData {
+  /** Done and not paid in full, or skipped. */
   visit: Visit;
   customer: Customer | undefined;
-  /** One-based position in the day. */
-  visitNumber: number;
-  hasUnreadMessage: boolean;
-  /** Set on the first row of each round, and only on a day that has several rounds. */
-  groupTitle: string | null;
+  /** The unpaid part of a done visit, or the price of a skipped one. */
+  amountPence: number;
   isFirstInGroup: boolean;
   isLastInGroup: boolean;
 }
 
-const selectUnreadCustomerIds = createSelector(
-  [selectMessages],
-  messages => new Set(messages.filter(({ read }) => !read).map(message => message.customer_id)),
+const selectSkippedVisits = createSelector([selectDayVisits], visits =>
+  visits.filter(visit => visit.status === 'skipped'),
 );
 
-/** The rows of a date, in round order. */
-export const selectVisitRows = createSelector(
-  [
-    selectDayVisits,
-    (state: AccountState) => state.documents.customers,
-    (state: AccountState) => state.documents.rounds,
-    selectUnreadCustomerIds,
-  ],
-  (visits, customers, rounds, unreadCustomerIds): VisitRowData[] => {
-    const hasSeveralRounds = visits.some(visit => visit.round_id !== visits[0]?.round_id);
-    return visits.map((visit, index) => {
-      const isFirstInGroup = visits[index - 1]?.round_id !== visit.round_id;
-      const hasTitle = hasSeveralRounds && isFirstInGroup;
-      return {
+const selectSummaryRows = createSelector(
+  [selectDayTakings, selectSkippedVisits, (state: AccountState) => state.documents.customers],
+  ({ unpaidVisits }, skippedVisits, customers): SummaryRowData[] => {
+    const groups = [
+      unpaidVisits.map(({ visit, unpaidPence }) => ({ visit, amountPence: unpaidPence })),
+      skippedVisits.map(visit => ({ visit, amountPence: visit.price_pence })),
+    ];
+    return groups.flatMap(group =>
+      group.map(({ visit, amountPence }, index) => ({
         visit,
         customer: customers.get(visit.customer_id),
-        visitNumber: index + 1,
-        hasUnreadMessage: unreadCustomerIds.has(visit.customer_id),
-        groupTitle: hasTitle ? rounds.get(visit.round_id)?.name || 'Other stops' : null,
-        isFirstInGroup,
-        isLastInGroup: visits[index + 1]?.round_id !== visit.round_id,
-      };
-    });
+        amountPence,
+        isFirstInGroup: index === 0,
+        isLastInGroup: index === group.length - 1,
+      })),
+    );
   },
 );
+
+/** Takes the state and a date. */
+export const selectDaySummary = createStructuredSelector({
+  date: selectDate,
+  progress: selectDayProgress,
+  takings: selectDayTakings,
+  rows: selectSummaryRows,
+  skippedVisits: selectSkippedVisits,
+});
+
+export type DaySummaryData = ReturnType<typeof selectDaySummary>;

@@ -2,8 +2,9 @@ import { formatMoney } from '../../domain/money';
 import type { PayloadOf } from '../../domain/mutations/mutation';
 import type { OutboxItem } from '../../domain/outbox';
 import type { AccountState } from '../../store/accountStore';
-import { getCustomerName, getShortAddress } from '../../utils/customers';
-import { formatDayName } from './visitText';
+import { getCustomerName } from '../../utils/customers';
+import { formatDayName } from '../../utils/dateText';
+import { getVisitName } from './visitText';
 
 const UNDOABLE_KINDS = ['completeVisit', 'recordPayment', 'skipVisit', 'moveVisit'] as const;
 
@@ -32,18 +33,18 @@ function describeAction(
   items: UndoableItem[],
 ): string {
   const customer = state.documents.customers.get(payload.customer_id);
-  const address = customer?.address ? getShortAddress(customer) : getCustomerName(customer);
+  const visitName = getVisitName(customer);
   switch (kind) {
     case 'completeVisit': {
       const payment = items.find(item => item.kind === 'recordPayment')?.payload;
-      return payment ? `${address} done, ${formatPayment(state, payment)}` : `${address} done`;
+      return payment ? `${visitName} done, ${formatPayment(state, payment)}` : `${visitName} done`;
     }
     case 'recordPayment':
       return `${formatPayment(state, payload)} from ${getCustomerName(customer)}`;
     case 'skipVisit':
-      return `Skipped ${address}`;
+      return `Skipped ${visitName}`;
     case 'moveVisit': {
-      const subject = items.length > 1 ? `${items.length} stops` : address;
+      const subject = items.length > 1 ? `${items.length} stops` : visitName;
       return `Moved ${subject} to ${formatDayName(payload.date, state.today)}`;
     }
   }

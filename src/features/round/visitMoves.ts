@@ -2,9 +2,9 @@ import { addCalendarDays, type CalendarDate } from '../../domain/dates';
 import type { Visit } from '../../domain/documents';
 import type { MutationOf } from '../../domain/mutations/mutation';
 import { getNextSeq } from '../../domain/mutations/visitPlans';
-import { isVisitOpen } from '../../domain/schedule';
 import type { AccountState } from '../../store/accountStore';
 import { selectDayVisits } from '../../store/scheduleSelectors';
+import { isVisitUncharged } from '../../store/visitSelectors';
 import { generateId } from '../../utils/ids';
 
 const SUGGESTED_DATE_COUNT = 4;
@@ -51,7 +51,7 @@ export function buildVisitMoves(
   const firstSeq = getNextSeq(selectDayVisits(state, date));
   return visits
     .flatMap(visit => state.documents.visits.get(visit.id) ?? [])
-    .filter(isVisitOpen)
+    .filter(isVisitUncharged)
     .map((visit, index) => ({
       kind: 'moveVisit',
       payload: {

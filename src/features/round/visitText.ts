@@ -1,8 +1,10 @@
 import { getVisitUnpaidPence } from '../../domain/balance';
-import { countDaysBetween, type CalendarDate } from '../../domain/dates';
+import { countDaysBetween } from '../../domain/dates';
 import type { Customer, Visit } from '../../domain/documents';
 import type { MoneyFormatter } from '../../hooks/useMoneyFormatter';
+import type { AccountState } from '../../store/accountStore';
 import type { StatusVariant } from '../../theme';
+import { getCustomerName, getShortAddress } from '../../utils/customers';
 import { formatDate } from '../../utils/dateText';
 
 export interface StatusLabel {
@@ -10,19 +12,13 @@ export interface StatusLabel {
   variant: StatusVariant;
 }
 
-/** For mid-sentence: "today", "tomorrow", "Thursday" within a week, and otherwise "Thu 28 Jan". */
-export function formatDayName(date: CalendarDate, today: CalendarDate): string {
-  const dayCount = countDaysBetween(today, date);
-  switch (dayCount) {
-    case -1:
-      return 'yesterday';
-    case 0:
-      return 'today';
-    case 1:
-      return 'tomorrow';
-    default:
-      return formatDate(date, Math.abs(dayCount) < 7 ? 'EEEE' : 'EEE d MMM');
-  }
+/** Names a visit in a sentence: its address, or its customer when there is no address. */
+export function getVisitName(customer: Customer | undefined): string {
+  return customer?.address ? getShortAddress(customer) : getCustomerName(customer);
+}
+
+export function selectVisitName(state: AccountState, customerId: string): string {
+  return getVisitName(state.documents.customers.get(customerId));
 }
 
 /** "Moved to Thu 14", with the month when the target is a week or more away. */
@@ -34,7 +30,7 @@ function formatMovedStatus({ date, moved_to }: Visit): string {
   return `Moved to ${formatDate(moved_to, isWithinWeek ? 'EEE d' : 'EEE d MMM')}`;
 }
 
-export function getPriorBalanceLabel(
+function getPriorBalanceLabel(
   balancePence: number,
   formatMoney: MoneyFormatter,
 ): StatusLabel | null {
@@ -43,16 +39,23 @@ export function getPriorBalanceLabel(
     : null;
 }
 
+/** When a done visit's own unpaid part is unknown, its label states the customer's whole balance. */
+function getLabelledUnpaidPence(visit: Visit, customer: Customer): number {
+  return getVisitUnpaidPence(customer, visit.id) ?? customer.balance_pence;
+}
+
 function getDoneLabel(
   visit: Visit,
   customer: Customer | undefined,
   formatMoney: MoneyFormatter,
 ): StatusLabel {
-  if (!customer || visit.price_pence === 0) {
+  if (!customer) {
     return { label: 'Done', variant: 'success' };
   }
-  // When the visit's own part is unknown, the customer's whole balance is still true.
-  const unpaidPence = getVisitUnpaidPence(customer, visit.id) ?? customer.balance_pence;
+  if (visit.price_pence === 0) {
+    return { label: 'No charge', variant: 'success' };
+  }
+  const unpaidPence = getLabelledUnpaidPence(visit, customer);
   return unpaidPence > 0
     ? { label: `Owes ${formatMoney(unpaidPence)}`, variant: 'warning' }
     : { label: 'Paid', variant: 'success' };
@@ -74,4 +77,18 @@ export function getStatusLabel(
     case 'moved':
       return { label: formatMovedStatus(visit), variant: 'neutral' };
   }
+}
+
+/** A done visit's paid status, then the rest of the customer's balance. */
+export function getBalanceLabels(
+  visit: Visit,
+  customer: Customer,
+  formatMoney: MoneyFormatter,
+): StatusLabel[] {
+  const isDone = visit.status === 'done';
+  const visitPence = isDone ? getLabelledUnpaidPence(visit, customer) : 0;
+  return [
+    isDone ? getDoneLabel(visit, customer, formatMoney) : null,
+    getPriorBalanceLabel(customer.balance_pence - visitPence, formatMoney),
+  ].filter(label => label !== null);
 }

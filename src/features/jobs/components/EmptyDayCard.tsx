@@ -2,8 +2,8 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactElement } from 'react';
 import { Button, EmptyState } from '../../../components/ui';
 import VanIllustration from '../../../components/VanIllustration';
-import { countDaysBetween, type CalendarDate } from '../../../domain/dates';
-import { formatDate } from '../../../utils/dateText';
+import type { CalendarDate } from '../../../domain/dates';
+import { formatDayName } from '../../../utils/dateText';
 import { formatCount } from '../../../utils/text';
 import type { NextWorkDay } from '../selectors';
 
@@ -13,17 +13,12 @@ interface EmptyDayCardProps {
   onOpenDay: (date: CalendarDate) => void;
 }
 
-function formatUpcomingDay(date: CalendarDate, today: CalendarDate): string {
-  const dayCount = countDaysBetween(today, date);
-  return dayCount === 1 ? 'tomorrow' : formatDate(date, dayCount < 7 ? 'EEEE' : 'EEE d MMM');
-}
-
 export default function EmptyDayCard({
   today,
   nextWorkDay,
   onOpenDay,
 }: EmptyDayCardProps): ReactElement {
-  const dayName = nextWorkDay && formatUpcomingDay(nextWorkDay.date, today);
+  const dayName = nextWorkDay && formatDayName(nextWorkDay.date, today);
   return (
     <EmptyState
       picture={<VanIllustration />}

@@ -8,11 +8,11 @@ import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useServices } from '../../../services/ServicesContext';
 import { useAccountState } from '../../../store/accountStore';
 import { SPACING } from '../../../theme';
-import { getShortAddress } from '../../../utils/customers';
+import { formatDayName } from '../../../utils/dateText';
 import { formatCount } from '../../../utils/text';
 import { useVisitActions } from '../hooks/useVisitActions';
 import { getMoveDateError, getMoveDates } from '../visitMoves';
-import { formatDayName } from '../visitText';
+import { selectVisitName } from '../visitText';
 import MoveDateOption from './MoveDateOption';
 
 interface MoveVisitsFormProps {
@@ -96,14 +96,14 @@ interface MoveVisitsSheetProps extends MoveVisitsFormProps {
 export default function MoveVisitsSheet(props: MoveVisitsSheetProps): ReactElement {
   // Read once: the move itself empties a caller's live list before the sheet has closed.
   const [visits] = useState(props.visits);
-  const value = useMoneyFormatter()(getDayTotals(visits).valuePence);
-  const firstCustomer = useAccountState(
-    state => visits[0] && state.documents.customers.get(visits[0].customer_id),
+  const formatMoney = useMoneyFormatter();
+  const value = formatMoney(getDayTotals(visits).valuePence);
+  const onlyVisit = visits.length === 1 ? visits[0] : undefined;
+  const subtitle = useAccountState(state =>
+    onlyVisit
+      ? `${selectVisitName(state, onlyVisit.customer_id)} · ${value}`
+      : `${visits.length} stops worth ${value}. They keep their order.`,
   );
-  const subtitle =
-    visits.length === 1
-      ? `${getShortAddress(firstCustomer)} · ${value}`
-      : `${visits.length} stops worth ${value}. They keep their order.`;
 
   return (
     <Sheet title={props.title} subtitle={subtitle} onClose={props.onClose}>

@@ -14,10 +14,11 @@ import {
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useAccountState } from '../../../store/accountStore';
 import { selectDocumentSyncStatus } from '../../../store/syncSelectors';
+import { selectVisitPricePence } from '../../../store/visitSelectors';
 import { createThemedStyles, SPACING } from '../../../theme';
 import { getCustomerName, getShortAddress } from '../../../utils/customers';
 import { joinDetails } from '../../../utils/text';
-import type { VisitRowData } from '../selectors';
+import type { VisitRowData } from '../visitRows';
 import { getStatusLabel } from '../visitText';
 import VisitMarker from './VisitMarker';
 
@@ -41,7 +42,7 @@ function VisitRow({
   const styles = useStyles();
   const formatMoney = useMoneyFormatter();
   const syncStatus = useAccountState(state => selectDocumentSyncStatus(state, visit.id));
-  const price = formatMoney(visit.price_pence);
+  const price = formatMoney(useAccountState(state => selectVisitPricePence(state, visit)));
 
   const address = getShortAddress(customer);
   const details = joinDetails([
@@ -64,7 +65,12 @@ function VisitRow({
     syncStatus === 'failed' && 'Not sent',
   ];
   const label = [...new Set(labelParts)].filter(Boolean).join(', ');
-  const rowStyle = [styles.row, isCurrent && styles.current];
+  const rowStyle = [
+    styles.row,
+    isFirstInGroup && styles.first,
+    isLastInGroup && styles.last,
+    isCurrent && styles.current,
+  ];
 
   const content = (
     <>
@@ -127,6 +133,9 @@ export default memo(VisitRow);
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.page },
+  // These offset the card's border, so that every row has the same height.
+  first: { marginTop: -1 },
+  last: { marginBottom: -1 },
   current: { backgroundColor: colors.primaryContainer },
   connector: { flex: 1, width: 2, backgroundColor: colors.outlineVariant },
   hidden: { opacity: 0 },

@@ -8,8 +8,7 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { UndoBar } from '../../../components/ui';
 import { useAccountState } from '../../../store/accountStore';
-import { useSyncEngine } from '../../../sync/contexts';
-import { showSaveError, showToast } from '../../../utils/toast';
+import { useUndoAction } from '../../../sync/useUndoAction';
 import { selectUndoableAction, type UndoableAction } from '../undoableAction';
 
 const ICONS: Record<UndoableAction['kind'], LucideIcon> = {
@@ -26,24 +25,15 @@ interface VisitUndoBarProps {
 
 /** Describes and undoes the held action, whichever screen enqueued it. */
 export default function VisitUndoBar({ onUndo }: VisitUndoBarProps): ReactElement | null {
-  const engine = useSyncEngine();
+  const undoAction = useUndoAction();
   const action = useAccountState(useShallow(selectUndoableAction));
   // Covered screens stay mounted, and each one's bar would announce the action again.
   const isFocused = useIsFocused();
 
   async function handleUndo({ actionId, visitId }: UndoableAction): Promise<void> {
-    try {
-      if (!(await engine.actions.undoAction(actionId))) {
-        showToast({
-          variant: 'danger',
-          title: 'Too late to undo',
-          message: 'Correct it on the dashboard.',
-        });
-      } else if (visitId) {
-        onUndo?.(visitId);
-      }
-    } catch {
-      showSaveError();
+    const isUndone = await undoAction(actionId);
+    if (isUndone && visitId) {
+      onUndo?.(visitId);
     }
   }
 

@@ -2,14 +2,20 @@ import type { CalendarDate } from '../../../domain/dates';
 import type { Visit } from '../../../domain/documents';
 import type { Mutation } from '../../../domain/mutations/mutation';
 import { useServices } from '../../../services/ServicesContext';
+import { buildVisitCompletion, selectVisitPricePence } from '../../../store/visitSelectors';
 import { useSyncEngine } from '../../../sync/contexts';
 import { useEnqueueAction } from '../../../sync/useEnqueueAction';
+import { generateId } from '../../../utils/ids';
 import { formatCount } from '../../../utils/text';
 import { showToast } from '../../../utils/toast';
 import { buildVisitMoves } from '../visitMoves';
 
 /** Each enqueues one undoable action, and resolves to false when it could not be stored. */
 interface VisitActions {
+  completeVisit(visit: Visit): Promise<boolean>;
+  /** Records the visit's own price, so it never settles an older debt. */
+  completeVisitWithCash(visit: Visit): Promise<boolean>;
+  skipVisit(visit: Visit, reason: string | null): Promise<boolean>;
   moveVisits(visits: readonly Visit[], date: CalendarDate): Promise<boolean>;
 }
 
@@ -26,6 +32,33 @@ export function useVisitActions(): VisitActions {
     return isStored;
   }
 
+  function completeVisit(visit: Visit): Promise<boolean> {
+    return enqueueUndoableAction([buildVisitCompletion(store.getState(), visit)]);
+  }
+
+  function completeVisitWithCash(visit: Visit): Promise<boolean> {
+    const state = store.getState();
+    const payment: Mutation = {
+      kind: 'recordPayment',
+      payload: {
+        payment_id: generateId(),
+        customer_id: visit.customer_id,
+        visit_id: visit.id,
+        amount_pence: selectVisitPricePence(state, visit),
+        method: 'cash',
+        provider_ref: null,
+        taken_at: Date.now(),
+      },
+    };
+    return enqueueUndoableAction([buildVisitCompletion(state, visit), payment]);
+  }
+
+  function skipVisit({ id, customer_id }: Visit, reason: string | null): Promise<boolean> {
+    return enqueueUndoableAction([
+      { kind: 'skipVisit', payload: { visit_id: id, customer_id, reason } },
+    ]);
+  }
+
   async function moveVisits(visits: readonly Visit[], date: CalendarDate): Promise<boolean> {
     const moves = buildVisitMoves(store.getState(), visits, date);
     if (moves.length < visits.length) {
@@ -38,5 +71,5 @@ export function useVisitActions(): VisitActions {
     return moves.length === 0 || enqueueUndoableAction(moves);
   }
 
-  return { moveVisits };
+  return { completeVisit, completeVisitWithCash, skipVisit, moveVisits };
 }

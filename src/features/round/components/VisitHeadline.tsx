@@ -1,0 +1,91 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import PendingBadge from '../../../components/PendingBadge';
+import { Badge, Icon, Stack, Text, Touchable } from '../../../components/ui';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useAccountState } from '../../../store/accountStore';
+import { selectDocumentSyncStatus } from '../../../store/syncSelectors';
+import { isVisitUncharged, selectVisitPricePence } from '../../../store/visitSelectors';
+import { SIZES, SPACING } from '../../../theme';
+import { getCustomerName, getLastAddressLine, getShortAddress } from '../../../utils/customers';
+import { joinDetails } from '../../../utils/text';
+import type { VisitRowData } from '../visitRows';
+import { getBalanceLabels } from '../visitText';
+
+/** A longer address is set in smaller type, so that it takes fewer lines. */
+const MAX_TITLE_LENGTH = 19;
+
+interface VisitHeadlineProps {
+  row: VisitRowData;
+  onChangePrice: () => void;
+}
+
+export default function VisitHeadline({
+  row: { visit, customer },
+  onChangePrice,
+}: VisitHeadlineProps): ReactElement {
+  const formatMoney = useMoneyFormatter();
+  const syncStatus = useAccountState(state => selectDocumentSyncStatus(state, visit.id));
+  const pricePence = useAccountState(state => selectVisitPricePence(state, visit));
+  const originalPricePence = visit.original_price_pence ?? visit.price_pence;
+  const address = getShortAddress(customer);
+  const price = formatMoney(pricePence);
+  const balanceLabels = customer ? getBalanceLabels(visit, customer, formatMoney) : [];
+
+  return (
+    <Stack gap={4}>
+      <Stack direction="row" align="flex-start" gap={SPACING.gap}>
+        <Text
+          variant={address.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}
+          role="heading"
+          style={styles.address}
+        >
+          {address}
+        </Text>
+        {isVisitUncharged(visit) ? (
+          <Touchable
+            aria-label={`Change price, ${price}`}
+            onPress={onChangePrice}
+            style={styles.priceButton}
+          >
+            <Text variant="title">{price}</Text>
+            <Icon icon={Pencil} size={18} color="onSurfaceVariant" />
+          </Touchable>
+        ) : (
+          <Text variant="title">{price}</Text>
+        )}
+      </Stack>
+      <Stack direction="row" gap={4} isWrapping style={styles.details}>
+        <Text color="onSurfaceVariant" style={styles.customer}>
+          {joinDetails([getCustomerName(customer), getLastAddressLine(customer)])}
+        </Text>
+        <Stack direction="row" gap={4} isWrapping style={styles.badges}>
+          {pricePence !== originalPricePence && (
+            <Badge label={`Usually ${formatMoney(originalPricePence)}`} variant="primary" />
+          )}
+          {balanceLabels.map(({ label, variant }) => (
+            <Badge key={label} label={label} variant={variant} />
+          ))}
+          <PendingBadge status={syncStatus} />
+        </Stack>
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  address: { flex: 1, alignSelf: 'center' },
+  priceButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: SIZES.touchTarget,
+    marginVertical: -7,
+    paddingVertical: 7,
+  },
+  // The price button's touch target extends under this row.
+  details: { pointerEvents: 'box-none' },
+  customer: { flexGrow: 1, flexShrink: 1 },
+  badges: { maxWidth: '100%' },
+});

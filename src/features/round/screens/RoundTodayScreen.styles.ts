@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+import { SIZES, SPACING } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  // The last row scrolls clear of the floating button.
+  listContent: { paddingHorizontal: SPACING.page, paddingBottom: SIZES.mainButton + 20 },
+  listHeader: { gap: SPACING.gap },
+  listHeaderAboveCard: { paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,125 @@
+import { useRef, useState, type ReactElement } from 'react';
+import {
+  View,
+  type LayoutChangeEvent,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
+import QueryPlaceholder from '../../../components/QueryPlaceholder';
+import TabHeader from '../../../components/TabHeader';
+import { Button, Screen, Stack } from '../../../components/ui';
+import type { CalendarDate } from '../../../domain/dates';
+import { SIZES } from '../../../theme';
+import { formatLongDate } from '../../../utils/dateText';
+import { CardAttemptNotice } from '../../payments';
+import DayCard from '../components/DayCard';
+import EmptyDayCard from '../components/EmptyDayCard';
+import FloatingFooter from '../components/FloatingFooter';
+import OpenDayButton from '../components/OpenDayButton';
+import OverdueCard from '../components/OverdueCard';
+import VisitList from '../components/VisitList';
+import VisitUndoBar from '../components/VisitUndoBar';
+import type { RoundTodayData } from '../selectors';
+import { styles } from './RoundTodayScreen.styles';
+
+interface RoundTodayViewProps {
+  day: RoundTodayData;
+  onOpenDay: () => void;
+  onOpenVisit: (visitId: string) => void;
+  onOpenCalendar: (date: CalendarDate) => void;
+  onMoveRemaining: () => void;
+  onMoveOverdue: () => void;
+  onMoveOverdueToToday: () => unknown;
+  onUndo: (visitId: string) => void;
+  onRetry: () => unknown;
+}
+
+export default function RoundTodayView({
+  day,
+  onOpenDay,
+  onOpenVisit,
+  onOpenCalendar,
+  onMoveRemaining,
+  onMoveOverdue,
+  onMoveOverdueToToday,
+  onUndo,
+  onRetry,
+}: RoundTodayViewProps): ReactElement {
+  const dayCardHeight = useRef(0);
+  const [isDayCardScrolledAway, setIsDayCardScrolledAway] = useState(false);
+  const { queryStatus } = day;
+  const rows = queryStatus === 'loaded' ? day.rows : [];
+
+  function handleDayCardLayout({ nativeEvent }: LayoutChangeEvent): void {
+    dayCardHeight.current = nativeEvent.layout.height;
+  }
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsDayCardScrolledAway(nativeEvent.contentOffset.y > dayCardHeight.current - SIZES.button);
+  }
+
+  function renderDay(): ReactElement {
+    if (queryStatus !== 'loaded') {
+      return (
+        <QueryPlaceholder
+          status={queryStatus}
+          subject="today’s round"
+          hasSummaryCard
+          onRetry={onRetry}
+        />
+      );
+    }
+    if (rows.length === 0) {
+      return <EmptyDayCard day={day} onOpenCalendar={onOpenCalendar} />;
+    }
+    return (
+      <View onLayout={handleDayCardLayout}>
+        <DayCard day={day}>
+          {day.progress.counts.scheduled > 0 && (
+            <Button label="Move remaining" variant="inverseTinted" onPress={onMoveRemaining} />
+          )}
+          <OpenDayButton day={day} onPress={onOpenDay} />
+        </DayCard>
+      </View>
+    );
+  }
+
+  const listHeader = (
+    <View style={[styles.listHeader, !rows[0]?.groupTitle && styles.listHeaderAboveCard]}>
+      {renderDay()}
+      <CardAttemptNotice />
+      <MalformedDocumentsNotice count={day.malformedDocumentCount} />
+      {queryStatus === 'loaded' && (
+        <OverdueCard
+          visits={day.overdueVisits}
+          today={day.date}
+          onMoveToToday={onMoveOverdueToToday}
+          onPickDate={onMoveOverdue}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <TabHeader title="Today" overline={formatLongDate(day.date)} />
+      <Stack isFlexible>
+        <VisitList
+          rows={rows}
+          currentVisitId={day.resumeVisitId}
+          ListHeaderComponent={listHeader}
+          contentContainerStyle={styles.listContent}
+          onPressVisit={onOpenVisit}
+          onScroll={handleScroll}
+        />
+        <FloatingFooter>
+          <VisitUndoBar onUndo={onUndo} />
+          {isDayCardScrolledAway && rows.length > 0 && (
+            <OpenDayButton day={day} isFloating onPress={onOpenDay} />
+          )}
+        </FloatingFooter>
+      </Stack>
+    </Screen>
+  );
+}
