@@ -162,6 +162,12 @@ service cloud.firestore {
           && getAfter(getVisitPath(visit.moved_to_id)).data.moved_from_id == visitId;
       }
 
+      function getOriginalVisitId(visit, id) {
+        let originalId = visit.get('original_visit_id', null);
+        let sourceId = visit.get('moved_from_id', null);
+        return originalId != null ? originalId : (sourceId != null ? sourceId : id);
+      }
+
       function isCopyOfMovedVisit(copy) {
         let sourceBefore = get(getVisitPath(copy.moved_from_id)).data;
         let source = getAfter(getVisitPath(copy.moved_from_id)).data;
@@ -180,6 +186,7 @@ service cloud.firestore {
             'seq': copy.seq,
             'status': 'scheduled',
             'moved_from_id': copy.moved_from_id,
+            'original_visit_id': getOriginalVisitId(source, copy.moved_from_id),
             'moved_to': null,
             'moved_to_id': null,
             'original_price_pence': null,

@@ -108,6 +108,7 @@ export function buildVisit(fields: Partial<Visit> = {}): Visit {
     moved_to: null,
     moved_to_id: null,
     moved_from_id: null,
+    original_visit_id: null,
     done_at: null,
     updated_at: null,
     ...fields,

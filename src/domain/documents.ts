@@ -102,6 +102,8 @@ const visitSchema = z.object({
   moved_to: allowAbsent(calendarDateSchema),
   moved_to_id: allowAbsent(idSchema),
   moved_from_id: allowAbsent(idSchema),
+  /** On a copy, the visit at the start of its chain of moves. */
+  original_visit_id: allowAbsent(idSchema),
   done_at: allowAbsent(timestampSchema),
 });
 

@@ -17,7 +17,12 @@ import { getNextCopyId } from './visitPlans';
 export const MAX_BALANCE_BATCH_SIZE = 25;
 
 export const balanceRequestSchema = z.object({
-  mutations: z.array(balanceMutationSchema).min(1).max(MAX_BALANCE_BATCH_SIZE),
+  // The length is checked first, so that an oversized array is not parsed element by element.
+  mutations: z
+    .array(z.unknown())
+    .min(1)
+    .max(MAX_BALANCE_BATCH_SIZE)
+    .pipe(z.array(balanceMutationSchema)),
 });
 
 export type BalanceRequest = z.infer<typeof balanceRequestSchema>;
@@ -37,39 +42,48 @@ export interface AdminDatabase {
   readDocuments(keys: DocumentKey[]): Promise<ServerRead[]>;
 }
 
-async function readVisitChain(read: DocumentReader, visitId: string | null): Promise<Visit[]> {
+/** Empty when any visit of the chain is someone else's. Their links are not followed. */
+async function readOwnVisitChain(
+  read: DocumentReader,
+  profile: Profile,
+  visitId: string | null,
+): Promise<Visit[]> {
   const chain: Visit[] = [];
   for (let id = visitId; id; id = getNextCopyId(chain)) {
     const visit = await read({ collection: 'visits', id });
     if (!visit) {
       break;
     }
+    if (!isReadableBy(profile, 'visits', visit)) {
+      return [];
+    }
     chain.push(visit);
   }
   return chain;
 }
 
+/** A document that `profile` may not read counts as missing, so a rejection discloses nothing. */
 async function planAuthorizedMutation(
   read: DocumentReader,
   profile: Profile,
   mutation: BalanceMutation,
 ): Promise<MutationPlan> {
-  const [customer, visitChain, payment] = await Promise.all([
+  const [anyCustomer, visitChain, payment] = await Promise.all([
     read({ collection: 'customers', id: mutation.payload.customer_id }),
-    readVisitChain(read, mutation.payload.visit_id),
+    readOwnVisitChain(read, profile, mutation.payload.visit_id),
     mutation.kind === 'recordPayment'
       ? read({ collection: 'payments', id: mutation.payload.payment_id })
       : undefined,
   ]);
-  if (!visitChain.every(visit => isReadableBy(profile, 'visits', visit))) {
-    return planRejection('visit_unavailable');
-  }
-  if (customer && !isReadableBy(profile, 'customers', customer)) {
-    return planRejection('customer_unavailable');
-  }
-  if (payment && payment.customer_id !== mutation.payload.customer_id) {
+  const isPaymentIdTaken =
+    payment &&
+    (payment.customer_id !== mutation.payload.customer_id ||
+      !isReadableBy(profile, 'payments', payment));
+  if (isPaymentIdTaken) {
     return planRejection('invalid_argument');
   }
+  const customer =
+    anyCustomer && isReadableBy(profile, 'customers', anyCustomer) ? anyCustomer : undefined;
   return planBalanceMutation({ profile, customer, visitChain, payment }, mutation);
 }
 

@@ -3,7 +3,7 @@ import type { Customer, Payment, Profile, Visit } from '../documents';
 import type { DocumentWrite } from '../documentWrites';
 import type { BalanceMutation, PayloadOf } from './mutation';
 import { ALREADY_APPLIED, planRejection, planWrites, type MutationPlan } from './plan';
-import { buildVisitUpdate } from './visitPlans';
+import { buildVisitUpdate, getNextCopyId, getOriginalVisitId } from './visitPlans';
 
 /** The documents that a balance mutation depends on. */
 export interface BalanceInputs {
@@ -30,7 +30,7 @@ export function buildChargeUpdate(
     amount_pence: payload.price_pence ?? visit.price_pence,
   };
   // A phone that has not seen a move knows this charge by an earlier visit's id.
-  const entryIds = new Set([payload.visit_id, visit.moved_from_id ?? visit.id, visit.id]);
+  const entryIds = new Set([payload.visit_id, getOriginalVisitId(visit), visit.id]);
   return buildCustomerUpdate(customer, addCharge(customer, charge, [...entryIds]));
 }
 
@@ -74,7 +74,9 @@ function planVisitCompletion(
   payload: PayloadOf<'completeVisit'>,
 ): MutationPlan {
   const visit = visitChain.at(-1);
-  if (visit?.customer_id !== payload.customer_id) {
+  // A deleted copy may have been charged already, so its source is not charged in its place.
+  const isLastCopyDeleted = getNextCopyId(visitChain) !== null;
+  if (visit?.customer_id !== payload.customer_id || isLastCopyDeleted) {
     return planRejection('visit_unavailable');
   }
   if (visit.status === 'done') {

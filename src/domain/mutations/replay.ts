@@ -14,7 +14,13 @@ import { planJobMutation, planPhotoCreation } from './jobPlans';
 import { planMessageRead } from './messagePlans';
 import type { BalanceMutation, Mutation, PayloadOf } from './mutation';
 import { getWrites, type MutationPlan } from './plan';
-import { buildCopyCreation, getNextCopyId, planMove, planSkip } from './visitPlans';
+import {
+  buildCopyCreation,
+  getNextCopyId,
+  getOriginalVisitId,
+  planMove,
+  planSkip,
+} from './visitPlans';
 
 function getVisitChain(documents: DocumentSet, visitId: string | null): Visit[] {
   const chain: Visit[] = [];
@@ -88,7 +94,8 @@ function replayVisitCompletion(
     return [];
   }
   const writes = visit.status === 'done' ? [] : [buildDoneUpdate(visit, payload)];
-  if (customer && !visitChain.some(({ id }) => customer.balance_entry_ids.includes(id))) {
+  const entryIds = [getOriginalVisitId(visit), ...visitChain.map(({ id }) => id)];
+  if (customer && !entryIds.some(id => customer.balance_entry_ids.includes(id))) {
     writes.push(buildChargeUpdate(customer, visit, payload));
   }
   return writes;

@@ -29,6 +29,11 @@ export function planSkip(visit: Visit | undefined, payload: PayloadOf<'skipVisit
   }
 }
 
+/** The id that a visit shares with all its copies. The dashboard's copies may lack the field. */
+export function getOriginalVisitId(visit: Visit): string {
+  return visit.original_visit_id ?? visit.moved_from_id ?? visit.id;
+}
+
 export function buildCopyCreation(visit: Visit, payload: PayloadOf<'moveVisit'>): DocumentWrite {
   return {
     operation: 'create',
@@ -41,6 +46,7 @@ export function buildCopyCreation(visit: Visit, payload: PayloadOf<'moveVisit'>)
       seq: payload.seq,
       status: 'scheduled',
       moved_from_id: visit.id,
+      original_visit_id: getOriginalVisitId(visit),
       moved_to: null,
       moved_to_id: null,
       original_price_pence: null,
