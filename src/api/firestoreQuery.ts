@@ -32,7 +32,11 @@ export function buildFirestoreQuery(
     ...source.filters.map(buildConstraint),
   ];
   if (source.documentId) {
-    constraints.push(where(documentId(), '==', source.documentId));
+    // With `==` Firestore checks the rules as for a `get`, which they deny on a missing document.
+    constraints.push(
+      where(documentId(), '>=', source.documentId),
+      where(documentId(), '<=', source.documentId),
+    );
   }
   if (source.latest) {
     constraints.push(orderBy(source.latest.field, 'desc'), limit(source.latest.count));

@@ -54,11 +54,38 @@ function runPlanTransaction(
   );
 }
 
-function ignorePermissionDenied(error: unknown): null {
-  if (!isPermissionDenied(error)) {
-    throw error;
+/** Null for a transient error. `unauthenticated` is one, because a failed token refresh causes it. */
+function getRejectionCode(error: unknown): RejectionCode | null {
+  switch (getErrorCode(error)) {
+    case 'permission-denied':
+    case 'functions/permission-denied':
+      return 'permission_denied';
+    case 'invalid-argument':
+    case 'functions/invalid-argument':
+      return 'invalid_argument';
+    default:
+      return null;
   }
-  return null;
+}
+
+/**
+ * The rules also deny a document that was reassigned, or that changed during the transaction.
+ * Planning again from plain reads finds the precise outcome, and only a second denial is final.
+ */
+async function commitOrReplan(
+  firestore: Firestore,
+  profile: Profile,
+  computePlan: PlanComputation,
+): Promise<MutationPlan> {
+  try {
+    return await runPlanTransaction(firestore, computePlan);
+  } catch (error) {
+    if (!isPermissionDenied(error)) {
+      throw error;
+    }
+    const plan = await planFromServerData(computePlan, key => fetchData(firestore, profile, key));
+    return plan.outcome === 'write' ? runPlanTransaction(firestore, computePlan) : plan;
+  }
 }
 
 export async function commitPlan(
@@ -66,29 +93,14 @@ export async function commitPlan(
   profile: Profile,
   computePlan: PlanComputation,
 ): Promise<MutationPlan> {
-  const plan = await runPlanTransaction(firestore, computePlan).catch(ignorePermissionDenied);
-  if (plan) {
-    return plan;
-  }
-  // The rules also deny a document that was reassigned, or that changed during the transaction.
-  // Planning again from plain reads finds the precise outcome in those cases.
-  const currentPlan = await planFromServerData(computePlan, key =>
-    fetchData(firestore, profile, key),
-  ).catch(ignorePermissionDenied);
-  return currentPlan && currentPlan.outcome !== 'write'
-    ? currentPlan
-    : planRejection('permission_denied');
-}
-
-/** `unauthenticated` is transient, because a failed token refresh causes it too. */
-function getCallRejectionCode(error: unknown): RejectionCode | null {
-  switch (getErrorCode(error)) {
-    case 'functions/permission-denied':
-      return 'permission_denied';
-    case 'functions/invalid-argument':
-      return 'invalid_argument';
-    default:
-      return null;
+  try {
+    return await commitOrReplan(firestore, profile, computePlan);
+  } catch (error) {
+    const code = getRejectionCode(error);
+    if (!code) {
+      throw error;
+    }
+    return planRejection(code);
   }
 }
 
@@ -104,7 +116,7 @@ export async function applyBalanceMutations(
     const { data } = await callFunction({ mutations });
     return data;
   } catch (error) {
-    const code = getCallRejectionCode(error);
+    const code = getRejectionCode(error);
     if (!code) {
       throw error;
     }
