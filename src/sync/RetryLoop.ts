@@ -4,12 +4,13 @@ import { getBackoffMs, type Timer } from './timing';
 export class RetryLoop {
   private failureCount = 0;
   private backoffTimer: Timer | undefined;
+  private stepController: AbortController | undefined;
   private isRunning = false;
   private isStopped = false;
   private hasNewWork = false;
   private shouldSkipBackoff = false;
 
-  constructor(private readonly runStep: () => Promise<boolean>) {}
+  constructor(private readonly runStep: (signal: AbortSignal) => Promise<boolean>) {}
 
   /** Reports new work. It waits for a running step or a backoff to end. */
   requestRun(): void {
@@ -19,10 +20,17 @@ export class RetryLoop {
     }
   }
 
+  /** Skips the current backoff, or the next one if a step is running. */
   retryNow(): void {
     this.failureCount = 0;
     this.shouldSkipBackoff = this.isRunning;
     this.endBackoff();
+  }
+
+  /** Like retryNow, and also aborts the signal of a running step, whose request may be stalled. */
+  restartNow(): void {
+    this.stepController?.abort();
+    this.retryNow();
   }
 
   stop(): void {
@@ -42,7 +50,8 @@ export class RetryLoop {
       while (this.hasNewWork && !this.isStopped) {
         this.hasNewWork = false;
         this.shouldSkipBackoff = false;
-        const didWork = await this.runStep();
+        this.stepController = new AbortController();
+        const didWork = await this.runStep(this.stepController.signal);
         this.hasNewWork ||= didWork;
         this.failureCount = 0;
       }

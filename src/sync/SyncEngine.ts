@@ -9,6 +9,7 @@ import type { AccountState, AccountStore } from '../store/accountStore';
 import { DocumentCache } from './cache/DocumentCache';
 import { Reconciler } from './cache/Reconciler';
 import { Subscriptions } from './cache/Subscriptions';
+import { OutageRecovery } from './OutageRecovery';
 import { ActionQueue } from './outbox/ActionQueue';
 import { Outbox } from './outbox/Outbox';
 import { OutboxReplay } from './outbox/OutboxReplay';
@@ -43,6 +44,7 @@ export class SyncEngine {
   private readonly replay: OutboxReplay;
   private readonly reconciler: Reconciler;
   private readonly subscriptions: Subscriptions;
+  private readonly recovery: OutageRecovery;
   private readonly sendQueues: SendQueue[];
   private readonly cleanupLoop = new RetryLoop(() => this.deleteUnusedData().then(() => false));
   private midnightTimer: Timer | undefined;
@@ -82,13 +84,16 @@ export class SyncEngine {
     const { api, store, cache, outbox } = this;
     this.actions = new ActionQueue(store, outbox, services.photoFiles, () => this.requestSend());
     this.reconciler = new Reconciler(api, cache, outbox);
-    this.subscriptions = new Subscriptions(api, store, cache, this.reconciler);
+    this.recovery = new OutageRecovery(api, () => this.retryRequests());
+    this.subscriptions = new Subscriptions(api, store, cache, this.reconciler, state =>
+      this.recovery.handleListenerState(state),
+    );
     const senders: Sender[] = [new MutationSender(api, store, cache, this.reconciler)];
     if (services.mediaStore) {
       senders.push(new PhotoSender(api, store, services.photoFiles, services.mediaStore));
     }
     this.sendQueues = senders.map(
-      sender => new SendQueue(outbox, sender, () => this.handleBatchSent()),
+      sender => new SendQueue(outbox, sender, this.recovery, () => this.handleBatchSent()),
     );
   }
 
@@ -115,9 +120,9 @@ export class SyncEngine {
 
   /** Tries every request and listener at once, whatever NetInfo reports. */
   async retryNow(): Promise<void> {
-    await this.api.restartConnection();
+    await this.recovery.restartConnection();
     this.subscriptions.retryNow();
-    this.sendQueues.forEach(queue => queue.retryNow());
+    this.sendQueues.forEach(queue => queue.restartNow());
     this.reconciler.retryNow();
   }
 
@@ -174,8 +179,13 @@ export class SyncEngine {
     this.sendQueues.forEach(queue => queue.requestSend());
   }
 
+  private retryRequests(): void {
+    this.sendQueues.forEach(queue => queue.retryNow());
+    this.reconciler.retryNow();
+  }
+
   private handleBatchSent(): void {
-    this.reconciler.requestRun();
+    this.reconciler.retryNow();
     this.requestSend();
   }
 

@@ -14,6 +14,14 @@ export function applyTimeout<T>(request: Promise<T>, timeoutMs = REQUEST_TIMEOUT
   return pTimeout(request, { milliseconds: timeoutMs });
 }
 
+/** Like a timeout, an abort abandons `request` without cancelling it. */
+export function abandonOnAbort<T>(request: Promise<T>, signal: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was abandoned')));
+    request.then(resolve, reject);
+  });
+}
+
 export function isTimeout(error: unknown): boolean {
   return error instanceof TimeoutError;
 }

@@ -5,7 +5,7 @@ import { getBackoffMs, type Timer } from '../timing';
 
 interface QueryListenerCallbacks {
   onSnapshot(snapshot: QuerySnapshot): void;
-  onStateChange(): void;
+  onStateChange(state: ListenerState): void;
 }
 
 /** Listens to one query, and subscribes again whenever the server ends the listener. */
@@ -54,6 +54,6 @@ export class QueryListener {
 
   private setState(state: ListenerState): void {
     this.state = state;
-    this.callbacks.onStateChange();
+    this.callbacks.onStateChange(state);
   }
 }

@@ -15,7 +15,9 @@ const MAX_STEP_SIZE = 50;
  * those of acknowledged items, which are then deleted from the outbox.
  */
 export class Reconciler {
-  private readonly loop = new RetryLoop(() => this.reconcileNext());
+  private readonly readLoop = new RetryLoop(() => this.readNextDocuments());
+  /** Never waits for a read: an item replayed for too long drops out of balance_entry_ids. */
+  private readonly removalLoop = new RetryLoop(() => this.removeReconciledItems());
   private readonly requestedKeyByPath = new Map<string, DocumentKey>();
   private readonly reconciledItemIds = new Set<string>();
 
@@ -27,7 +29,7 @@ export class Reconciler {
 
   requestReads(keys: DocumentKey[]): void {
     keys.forEach(key => this.requestedKeyByPath.set(getDocumentPath(key), key));
-    this.requestRun();
+    this.readLoop.requestRun();
   }
 
   /** Reports items whose documents were read after their commit, and need no further read. */
@@ -43,21 +45,24 @@ export class Reconciler {
   }
 
   requestRun(): void {
-    this.loop.requestRun();
+    this.readLoop.requestRun();
+    this.removalLoop.requestRun();
   }
 
   retryNow(): void {
-    this.loop.retryNow();
+    this.readLoop.retryNow();
+    this.removalLoop.retryNow();
   }
 
   stop(): void {
-    this.loop.stop();
+    this.readLoop.stop();
+    this.removalLoop.stop();
   }
 
-  private async reconcileNext(): Promise<boolean> {
-    const readCount = await this.readRequestedKeys();
-    const removedCount = await this.removeAcknowledgedItems();
-    return readCount + removedCount > 0;
+  private async readNextDocuments(): Promise<boolean> {
+    const keyCount = await this.readRequestedKeys();
+    const itemCount = await this.readAcknowledgedItems();
+    return keyCount + itemCount > 0;
   }
 
   private async readRequestedKeys(): Promise<number> {
@@ -73,17 +78,27 @@ export class Reconciler {
     return keys.length;
   }
 
-  private async removeAcknowledgedItems(): Promise<number> {
-    const items = this.outbox.items
-      .filter(item => item.status === 'acknowledged')
+  private async readAcknowledgedItems(): Promise<number> {
+    const items = this.getAcknowledgedItems()
+      .filter(item => !this.reconciledItemIds.has(item.id))
       .slice(0, MAX_STEP_SIZE);
+    await this.readIntoCache(items.flatMap(getMutationKeys));
+    this.markReconciled(items);
+    this.removalLoop.requestRun();
+    return items.length;
+  }
+
+  private async removeReconciledItems(): Promise<boolean> {
+    const items = this.getAcknowledgedItems().filter(item => this.reconciledItemIds.has(item.id));
     if (items.length > 0) {
-      const unreadItems = items.filter(item => !this.reconciledItemIds.has(item.id));
-      await this.readIntoCache(unreadItems.flatMap(getMutationKeys));
       await this.cache.saveNow();
       await this.outbox.removeItems(items);
       items.forEach(item => this.reconciledItemIds.delete(item.id));
     }
-    return items.length;
+    return items.length > 0;
+  }
+
+  private getAcknowledgedItems(): OutboxItem[] {
+    return this.outbox.items.filter(item => item.status === 'acknowledged');
   }
 }

@@ -7,7 +7,7 @@ import {
 } from '../../domain/queries';
 import { isJobOpen } from '../../domain/schedule';
 import type { AccountApi, QuerySnapshot, Unsubscribe } from '../../services/backend';
-import type { AccountStore } from '../../store/accountStore';
+import type { AccountStore, ListenerState } from '../../store/accountStore';
 import type { DocumentCache } from './DocumentCache';
 import { QueryListener } from './QueryListener';
 import type { Reconciler } from './Reconciler';
@@ -24,6 +24,7 @@ export class Subscriptions {
     private readonly store: AccountStore,
     private readonly cache: DocumentCache,
     private readonly reconciler: Reconciler,
+    private readonly onListenerState: (state: ListenerState) => void,
   ) {}
 
   getQueries(): DocumentQuery[] {
@@ -76,7 +77,10 @@ export class Subscriptions {
     }
     const listener = new QueryListener(this.api, query, {
       onSnapshot: snapshot => this.handleSnapshot(query, snapshot),
-      onStateChange: () => this.publishStates(),
+      onStateChange: state => {
+        this.publishStates();
+        this.onListenerState(state);
+      },
     });
     this.listenerByKey.set(query.key, listener);
     listener.start();

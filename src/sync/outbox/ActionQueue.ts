@@ -43,9 +43,9 @@ export class ActionQueue {
         return refusal;
       }
       const actionId = generateId();
-      // Set before the write, so that the sender never sees the action without its hold.
-      this.setUndoableAction(options.isUndoable ? actionId : null);
-      await this.outbox.appendAction(actionId, validMutations);
+      await this.outbox.appendAction(actionId, validMutations, () =>
+        this.setUndoableAction(options.isUndoable ? actionId : null),
+      );
       this.requestSend();
       return { outcome: 'stored', actionId };
     });
@@ -108,10 +108,19 @@ export class ActionQueue {
     return null;
   }
 
+  /** The next action may be in the middle of its storage write, and keeps its own window. */
+  private handleUndoTimeout(actionId: string): Promise<void> {
+    return this.runInOrder(() => {
+      if (this.store.getState().undoableActionId === actionId) {
+        this.setUndoableAction(null);
+      }
+    });
+  }
+
   private setUndoableAction(actionId: string | null): void {
     clearTimeout(this.undoTimer);
     if (actionId) {
-      this.undoTimer = setTimeout(() => this.endUndoWindow(), UNDO_WINDOW_MS);
+      this.undoTimer = setTimeout(() => this.handleUndoTimeout(actionId), UNDO_WINDOW_MS);
     }
     if (this.store.getState().undoableActionId !== actionId) {
       this.store.setState({ undoableActionId: actionId });

@@ -30,8 +30,11 @@ export class Outbox {
       .sort((first, second) => first.sequence - second.sequence);
   }
 
-  /** Stores the mutations of one tap under one key, so that either all are kept or none. */
-  appendAction(actionId: string, mutations: Mutation[]): Promise<void> {
+  /**
+   * Stores the mutations of one tap under one key, so that either all are kept or none.
+   * `onAppended` runs synchronously after `items` changes, before a sender can read them.
+   */
+  appendAction(actionId: string, mutations: Mutation[], onAppended: () => void): Promise<void> {
     return this.runInOrder(async () => {
       const firstSequence = (this.items.at(-1)?.sequence ?? 0) + 1;
       const newItems = mutations.map((mutation, index): OutboxItem => ({
@@ -46,6 +49,7 @@ export class Outbox {
       }));
       await this.storage.writeValues([[OUTBOX_KEY_PREFIX + actionId, newItems]]);
       this.setItems([...this.items, ...newItems]);
+      onAppended();
     });
   }
 

@@ -5,7 +5,7 @@ import type { AccountApi } from '../../services/backend';
 import type { AccountStore } from '../../store/accountStore';
 import type { DocumentCache } from '../cache/DocumentCache';
 import type { Reconciler } from '../cache/Reconciler';
-import { applyTimeout } from '../timing';
+import { abandonOnAbort, applyTimeout } from '../timing';
 import { takeBatch } from './batching';
 import type { Sender } from './SendQueue';
 import { commitJobMutation, commitMessageRead, commitMoves, commitSkip } from './transactions';
@@ -31,8 +31,8 @@ export class MutationSender implements Sender {
     );
   }
 
-  sendBatch(batch: OutboxItem[]): Promise<MutationResult[]> {
-    return applyTimeout(this.sendByKind(batch));
+  sendBatch(batch: OutboxItem[], signal: AbortSignal): Promise<MutationResult[]> {
+    return applyTimeout(abandonOnAbort(this.sendByKind(batch), signal));
   }
 
   /**

@@ -35,6 +35,7 @@ export class PhotoSender implements Sender {
       .slice(0, 1);
   }
 
+  /** Ignores an abort: on a slow connection, an upload that keeps restarting would never finish. */
   async sendBatch([item]: OutboxItem[]): Promise<MutationResult[]> {
     if (item?.kind !== 'uploadPhoto') {
       throw new TypeError(`PhotoSender cannot send a batch of kind ${item?.kind}`);

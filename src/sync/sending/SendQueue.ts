@@ -1,5 +1,6 @@
 import type { MutationResult } from '../../domain/mutations/plan';
 import { findBlockers, type OutboxItem } from '../../domain/outbox';
+import type { OutageRecovery } from '../OutageRecovery';
 import type { Outbox } from '../outbox/Outbox';
 import { RetryLoop } from '../RetryLoop';
 import { RejectionBackoff } from './RejectionBackoff';
@@ -8,7 +9,7 @@ export interface Sender {
   /** Chooses the next items to send from those that are neither blocked nor backing off. */
   selectBatch(candidates: OutboxItem[]): OutboxItem[];
   /** Resolves to one result for each item. Rejects on a transient failure. */
-  sendBatch(batch: OutboxItem[]): Promise<MutationResult[]>;
+  sendBatch(batch: OutboxItem[], signal: AbortSignal): Promise<MutationResult[]>;
 }
 
 function applyResult(item: OutboxItem, result: MutationResult | undefined): OutboxItem {
@@ -24,12 +25,13 @@ function applyResult(item: OutboxItem, result: MutationResult | undefined): Outb
 
 /** Sends outbox items through one Sender, storing each batch's results before the next is sent. */
 export class SendQueue {
-  private readonly loop = new RetryLoop(() => this.sendNextBatch());
+  private readonly loop = new RetryLoop(signal => this.sendNextBatch(signal));
   private readonly rejectionBackoff = new RejectionBackoff(() => this.loop.requestRun());
 
   constructor(
     private readonly outbox: Outbox,
     private readonly sender: Sender,
+    private readonly recovery: OutageRecovery,
     private readonly onBatchSent: () => void,
   ) {}
 
@@ -40,6 +42,12 @@ export class SendQueue {
   retryNow(): void {
     this.rejectionBackoff.clearDelays();
     this.loop.retryNow();
+  }
+
+  /** Like retryNow, without waiting for a request in flight. */
+  restartNow(): void {
+    this.rejectionBackoff.clearDelays();
+    this.loop.restartNow();
   }
 
   stop(): void {
@@ -57,7 +65,7 @@ export class SendQueue {
     );
   }
 
-  private async sendNextBatch(): Promise<boolean> {
+  private async sendNextBatch(signal: AbortSignal): Promise<boolean> {
     const batch = this.sender.selectBatch(this.getCandidates());
     const [firstItem] = batch;
     if (!firstItem) {
@@ -66,11 +74,14 @@ export class SendQueue {
 
     let results: MutationResult[];
     try {
-      results = await this.sender.sendBatch(batch);
+      results = await this.sender.sendBatch(batch, signal);
     } catch (error) {
+      this.recovery.handleRequestFailure();
       await this.recordTransientFailure(firstItem);
       throw error;
     }
+    // A restart fails the reads in flight, so it precedes those that the results will trigger.
+    await this.recovery.handleRequestSuccess();
 
     const sentItems = batch.map((item, index) => applyResult(item, results[index]));
     await this.outbox.replaceItems(sentItems);
