@@ -21,17 +21,17 @@ import {
   updateDocument,
 } from '../../dev/server/emulatorAdmin';
 import { addCalendarDays, getToday } from '../../src/domain/dates';
-import { startEmulatorPhone, waitUntil, waitUntilFlushed } from './support/emulatorPhone';
+import {
+  sendAction,
+  startEmulatorPhone,
+  waitUntil,
+  waitUntilFlushed,
+} from './support/emulatorPhone';
 
 async function startPhone(role, documents) {
   return startEmulatorPhone(
     await seedIsolatedScenario({ profile: buildProfile({ role }), ...documents }),
   );
-}
-
-async function sendAction(phone, mutations) {
-  await phone.enqueueAction(mutations);
-  await waitUntilFlushed(phone);
 }
 
 test('declines a job with its reason', async () => {

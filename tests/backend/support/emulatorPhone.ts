@@ -5,8 +5,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { TEST_PASSWORD } from '../../../dev/data/testAccounts';
 import { connectToEmulators } from '../../../dev/emulatorBackend';
 import { FakePhone } from '../../../dev/harness/FakePhone';
+import type { EmulatorProxy } from '../../../dev/server/EmulatorProxy';
 import { createFirebaseBackend } from '../../../src/api/firebaseBackend';
 import type { Profile } from '../../../src/domain/documents';
+import type { Mutation } from '../../../src/domain/mutations/mutation';
 import { selectIsCacheCurrent } from '../../../src/store/syncSelectors';
 import { generateId } from '../../../src/utils/ids';
 
@@ -31,9 +33,18 @@ export function waitUntilFlushed(phone: FakePhone) {
   return waitUntil(() => phone.getState().outbox.every(item => item.status === 'failed'));
 }
 
+export async function sendAction(phone: FakePhone, mutations: Mutation[]) {
+  await phone.enqueueAction(mutations);
+  await waitUntilFlushed(phone);
+}
+
 /** A phone with in-memory storage, signed in to the emulators as the seeded `profile`. */
-export async function startEmulatorPhone(profile: Profile) {
-  const clients = connectToEmulators({ persistence: inMemoryPersistence, appName: generateId() });
+export async function startEmulatorPhone(profile: Profile, proxy?: EmulatorProxy) {
+  const clients = connectToEmulators({
+    persistence: inMemoryPersistence,
+    appName: generateId(),
+    ports: proxy?.ports,
+  });
   const phone = await FakePhone.startPhone({
     scenario: { profile },
     isSignedOut: true,
