@@ -162,6 +162,7 @@ service cloud.firestore {
           && getAfter(getVisitPath(visit.moved_to_id)).data.moved_from_id == visitId;
       }
 
+      // Mirrors getOriginalVisitId in src/domain/mutations/visitPlans.ts.
       function getOriginalVisitId(visit, id) {
         let originalId = visit.get('original_visit_id', null);
         let sourceId = visit.get('moved_from_id', null);
