@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { getWeekStart, type CalendarDate } from '../../../domain/dates';
 import type { Visit } from '../../../domain/documents';
 import { buildWeekQuery } from '../../../domain/queries';
-import { isVisitOpen } from '../../../domain/schedule';
+import { isVisitUncharged } from '../../../domain/schedule';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { useAccountState } from '../../../store/accountStore';
 import { selectDayJobs } from '../../../store/scheduleSelectors';
@@ -51,7 +51,7 @@ export default function CalendarScreen({
       if (!visit) {
         return;
       }
-      if (isVisitOpen(visit)) {
+      if (isVisitUncharged(visit)) {
         setVisitsToMove([visit]);
       } else if (visit.status === 'moved' && visit.moved_to) {
         handleSelectDate(visit.moved_to);
