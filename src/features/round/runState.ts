@@ -17,7 +17,7 @@ export interface RunState {
   overlay: RunOverlay | null;
   /** The visit that was on the card when the office took it off this day. */
   removedVisit: Visit | null;
-  /** True once the worker's action has left no visit scheduled. */
+  /** True once the worker's action has left no visit scheduled today. */
   isFinished: boolean;
   /** Increases whenever other controls appear under the worker's finger. */
   layoutRevision: number;
@@ -97,7 +97,10 @@ function applyVisitUpdate(
     return jumpToVisit(run, visit.id);
   }
   const nextVisit = findScheduledVisit(visits, visit.id);
-  return { ...jumpToVisit(run, (nextVisit ?? visit).id), isFinished: !nextVisit };
+  return {
+    ...jumpToVisit(run, (nextVisit ?? visit).id),
+    isFinished: !nextVisit && run.date === state.today,
+  };
 }
 
 export function reduceRunState(run: RunState, event: RunEvent): RunState {

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Longer than the gap in a double tap, and shorter than it takes to read a new address. */
-const GUARD_DURATION_MS = 500;
+export const GUARD_DURATION_MS = 500;
 
 interface DoubleTapGuardProps {
   /** Each new value starts the guard again. */

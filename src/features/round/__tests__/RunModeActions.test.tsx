@@ -1,0 +1,284 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  restartApp,
+  runAndSettle,
+} from '../../../../tests/support/renderApp';
+import {
+  getHeading,
+  pressButtons,
+  queryButton,
+  renderDay,
+  renderRunMode,
+  waitForUndoWindow,
+} from './renderDay';
+
+function getServerDocuments(phone, collection) {
+  return [...phone.server.documents[collection].values()];
+}
+
+describe('Done', () => {
+  test('charges the visit', async () => {
+    const { phone } = await renderRunMode(2);
+
+    await pressButtons('Done');
+    await waitForUndoWindow();
+
+    expect(getServerDocuments(phone, 'customers')[0].balance_pence).toBe(2000);
+  });
+
+  test('gives haptic feedback', async () => {
+    const haptics = { playSuccess: jest.fn(), playError: jest.fn() };
+    await renderRunMode(2, { overrideServices: () => ({ haptics }) });
+
+    await pressButtons('Done');
+
+    expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('with cash records the price of this visit and leaves older debt', async () => {
+    const { phone } = await renderRunMode([{ id: 'first', customer: { balance_pence: 1800 } }, {}]);
+
+    await pressButtons('Done + £20 cash');
+    await waitForUndoWindow();
+
+    expect(getServerDocuments(phone, 'payments')).toMatchObject([
+      { visit_id: 'first', amount_pence: 2000, method: 'cash' },
+    ]);
+    expect(getServerDocuments(phone, 'customers')[0].balance_pence).toBe(1800);
+  });
+
+  test('with cash is not offered for a visit that costs nothing', async () => {
+    await renderRunMode([{ price_pence: 0 }]);
+
+    expect(queryButton(/cash/)).toBeNull();
+  });
+
+  test('stays on the visit and says so when storage is full', async () => {
+    const { phone } = await renderRunMode(2);
+    phone.storage.isFull = true;
+
+    await pressButtons('Done');
+
+    expect(screen.getByText('That wasn’t saved')).toBeOnTheScreen();
+    expect(getHeading('1 Mill Lane')).toBeOnTheScreen();
+  });
+
+  test('is still possible for a skipped visit', async () => {
+    await renderRunMode([{ status: 'skipped' }, {}]);
+
+    await pressButtons(/^Previous/, 'Done');
+
+    expect(screen.getByText('1 done')).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  ['Done', ['Done']],
+  ['Done with cash', ['Done + £20 cash']],
+  ['Skip', ['Skip', 'Gate locked']],
+  ['Move', ['Move', 'Move 1 stop to tomorrow']],
+  ['Take payment', ['Take payment', 'Record £20 cash']],
+])('%s', (_name, buttonNames) => {
+  test('advances to the next scheduled visit', async () => {
+    await renderRunMode([{}, { status: 'done' }, {}]);
+
+    await pressButtons(...buttonNames);
+
+    expect(getHeading('3 Mill Lane')).toBeOnTheScreen();
+  });
+
+  test('is removed by Undo, which returns to its visit', async () => {
+    const { phone } = await renderRunMode(2, { network: 'offline' });
+
+    await pressButtons(...buttonNames, 'Undo');
+
+    expect(getHeading('1 Mill Lane')).toBeOnTheScreen();
+    expect(phone.getState().outbox).toEqual([]);
+  });
+});
+
+test('Undo is no longer offered after the undo window', async () => {
+  await renderRunMode(2);
+
+  await pressButtons('Done');
+  await waitForUndoWindow();
+
+  expect(queryButton('Undo')).toBeNull();
+});
+
+test('the live summary gives the counts and the money', async () => {
+  await renderRunMode([{ status: 'skipped' }, { status: 'moved' }, {}, { price_pence: 1400 }, {}]);
+
+  await pressButtons('Done + £20 cash', 'Done');
+
+  expect(screen.getByText('2 done · 1 skipped · 1 moved')).toBeOnTheScreen();
+  expect(screen.getByText('£20 collected · £14 owed')).toBeOnTheScreen();
+});
+
+describe('a double tap', () => {
+  test('within one frame completes one visit', async () => {
+    await renderRunMode(3);
+    const doneButton = queryButton('Done');
+
+    fireEvent.press(doneButton);
+    await runAndSettle(() => fireEvent.press(doneButton));
+
+    expect(screen.getByText('1 done')).toBeOnTheScreen();
+  });
+
+  test.each([50, 350])(
+    'whose second tap comes %i ms after the next card completes one visit',
+    async delayMs => {
+      await renderRunMode(3);
+
+      await pressButton('Done');
+      expect(getHeading('2 Mill Lane')).toBeOnTheScreen();
+      await advanceTime(delayMs);
+      await pressButton('Done');
+
+      expect(screen.getByText('1 done')).toBeOnTheScreen();
+    },
+  );
+
+  test.each([
+    ['Skip', 'Skip stop'],
+    ['Skip', 'Close'],
+    ['Change price, £20', 'Use this price'],
+  ])('that closes the sheet of %j through %j does not reach Done', async (opener, closer) => {
+    await renderRunMode(3);
+    await pressButtons(opener);
+
+    await pressButton(closer);
+    await pressButton('Done');
+
+    expect(screen.getByText(/^0 done/)).toBeOnTheScreen();
+  });
+
+  test('that opens Run mode does not reach Done', async () => {
+    await renderDay(2);
+
+    await pressButton('Start day');
+    await pressButton('Done');
+
+    expect(screen.getByText('0 done')).toBeOnTheScreen();
+  });
+
+  test('on the last visit does not dismiss the summary', async () => {
+    await renderRunMode(1);
+
+    await pressButton('Done');
+    await pressButton('Back to Today');
+
+    expect(getHeading('That’s the round done')).toBeOnTheScreen();
+  });
+});
+
+describe('Skip', () => {
+  test.each([
+    ['', 'Gate locked', 'Gate locked'],
+    ['  Scaffolding up ', 'Skip stop', 'Scaffolding up'],
+    ['back on Friday', 'On holiday', 'On holiday: back on Friday'],
+    ['   ', 'Skip stop', null],
+  ])(
+    'with the text %j and a tap on %j stores the reason %j',
+    async (text, buttonName, expected) => {
+      const { phone } = await renderRunMode(2);
+
+      await pressButtons('Skip');
+      await enterText('Reason', text);
+      await pressButtons(buttonName);
+
+      expect(phone.getState().outbox[0].payload.reason).toBe(expected);
+    },
+  );
+
+  test('is refused when a preset makes the typed reason too long', async () => {
+    const { phone } = await renderRunMode(2);
+
+    await pressButtons('Skip');
+    await enterText('Reason', 'x'.repeat(195));
+    await pressButtons('Dog out');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('That reason is 4 characters too long.');
+    expect(phone.getState().outbox).toEqual([]);
+  });
+
+  test('does not stop the visit from being moved later', async () => {
+    await renderRunMode([{ status: 'skipped' }, {}]);
+
+    await pressButtons(/^Previous/, 'Move', 'Move 1 stop to tomorrow');
+
+    expect(screen.getByText('0 done · 1 moved')).toBeOnTheScreen();
+  });
+});
+
+describe('a changed price', () => {
+  async function changePrice(text) {
+    await pressButtons(/^Change price/);
+    await enterText('Price today', text);
+    await pressButtons('Use this price');
+  }
+
+  test('is sent with Done, and the original is kept', async () => {
+    const { phone } = await renderRunMode(2);
+
+    await changePrice(' £8 ');
+    await pressButtons('Done');
+    await waitForUndoWindow();
+
+    expect(getServerDocuments(phone, 'visits')[0]).toMatchObject({
+      price_pence: 800,
+      original_price_pence: 2000,
+    });
+  });
+
+  test('leaves no debt when it is paid in cash', async () => {
+    const { phone } = await renderRunMode(2);
+
+    await changePrice('8,50');
+    await pressButtons('Done + £8.50 cash');
+    await waitForUndoWindow();
+
+    expect(getServerDocuments(phone, 'payments')[0].amount_pence).toBe(850);
+    expect(getServerDocuments(phone, 'customers')[0].balance_pence).toBe(0);
+  });
+
+  test('survives a restart', async () => {
+    const { phone } = await renderRunMode(1);
+    await changePrice('0');
+
+    await restartApp(phone, { routes: [{ name: 'RunMode' }] });
+
+    expect(queryButton('Change price, £0')).toBeOnTheScreen();
+  });
+
+  test('can be set back to the original', async () => {
+    const { phone } = await renderRunMode(1);
+    await changePrice('8');
+
+    await pressButtons('Change price, £8', 'Go back to £20');
+
+    expect(phone.getState().records.visitDrafts.size).toBe(0);
+  });
+
+  test('that is invalid gets a message naming the cause', async () => {
+    await renderRunMode(1);
+
+    await changePrice('-8');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('The amount can’t be negative.');
+  });
+
+  test('stays in the field when storage is full', async () => {
+    const { phone } = await renderRunMode(1);
+    phone.storage.isFull = true;
+
+    await changePrice('8');
+
+    expect(screen.getByText('That wasn’t saved')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Price today')).toHaveDisplayValue('8');
+  });
+});
