@@ -11,7 +11,7 @@ import { createPollingPushGateway } from './fakes/pollingPushGateway';
 
 /** The services of a debug build: the real device, the Firebase emulators and fake vendors. */
 export function createDebugServices(paymentGateway: PaymentGateway): Services {
-  const host = DEV_SERVER_HOST ?? LOOPBACK_HOST;
+  const host = DEV_SERVER_HOST || LOOPBACK_HOST;
   return {
     ...deviceServices,
     backend: createFirebaseBackend(connectToEmulators({ persistence: authPersistence, host })),

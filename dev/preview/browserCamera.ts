@@ -1,10 +1,10 @@
 import {
   PHOTO_JPEG_QUALITY,
-  PHOTO_MAX_SIDE_PX,
   type Camera,
   type PhotoPickResult,
   type PickedPhoto,
 } from '../../src/services/device';
+import { fitPhotoSize } from '../../src/utils/photoSize';
 import { SAMPLE_PHOTO_URIS } from '../data/samplePhotos';
 import { pickCyclic } from '../data/sampleValues';
 import type { DevSettingsStore } from '../fakes/devSettings';
@@ -14,9 +14,7 @@ async function convertToJpeg(sourceUri: string): Promise<PickedPhoto> {
   image.src = sourceUri;
   await image.decode();
 
-  const scale = Math.min(PHOTO_MAX_SIDE_PX / Math.max(image.width, image.height), 1);
-  const width = Math.round(image.width * scale);
-  const height = Math.round(image.height * scale);
+  const { width, height } = fitPhotoSize(image);
   const canvas = new OffscreenCanvas(width, height);
   canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });

@@ -6,41 +6,57 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
-import {
-  PHOTO_JPEG_QUALITY,
-  PHOTO_MAX_SIDE_PX,
-  type Camera,
-  type PhotoPickResult,
-} from '../services/device';
-
-const CAMERA_PERMISSION =
-  Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+import { PHOTO_MAX_SIDE_PX, type Camera, type PhotoPickResult } from '../services/device';
+import { convertToJpeg } from './jpegConversion';
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   maxWidth: PHOTO_MAX_SIDE_PX,
   maxHeight: PHOTO_MAX_SIDE_PX,
-  quality: PHOTO_JPEG_QUALITY,
+  // Below 1 the picker also re-encodes a small picture, which removes its EXIF location.
+  quality: 0.9,
 };
 
-function toPickResult({ didCancel, assets }: ImagePickerResponse): PhotoPickResult {
-  if (!assets) {
-    return { outcome: didCancel ? 'cancelled' : 'unavailable' };
+async function toPickResult(
+  { didCancel, errorCode, assets }: ImagePickerResponse,
+  maxCount: number,
+): Promise<PhotoPickResult> {
+  if (didCancel) {
+    return { outcome: 'cancelled' };
   }
-  const photos = assets.flatMap(({ uri, width = 0, height = 0 }) =>
-    uri && width > 0 ? [{ uri, width, height }] : [],
-  );
-  return { outcome: 'picked', photos, unreadableCount: assets.length - photos.length };
+  if (!assets) {
+    return { outcome: errorCode === 'permission' ? 'permission_denied' : 'unavailable' };
+  }
+
+  // Android's fallback document picker ignores selectionLimit.
+  const results = await Promise.allSettled(assets.slice(0, maxCount).map(convertToJpeg));
+  const photos = results.filter(result => result.status === 'fulfilled').map(({ value }) => value);
+  return { outcome: 'picked', photos, unreadableCount: results.length - photos.length };
 }
 
-export const camera: Camera = {
-  isPermissionDenied: async () => (await check(CAMERA_PERMISSION)) === RESULTS.BLOCKED,
-  async takePhoto() {
-    if ((await request(CAMERA_PERMISSION)) !== RESULTS.GRANTED) {
-      return { outcome: 'permission_denied' };
-    }
-    return toPickResult(await launchCamera(PICKER_OPTIONS));
-  },
-  pickFromGallery: async maxCount =>
-    toPickResult(await launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount })),
-};
+export function createCamera(): Camera {
+  const permission = Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA;
+  // On Android, `check` reports DENIED both before the first request and after a refusal.
+  let wasRequestRefused = false;
+
+  return {
+    async isPermissionDenied() {
+      const status = await check(permission);
+      return status === RESULTS.BLOCKED || (status === RESULTS.DENIED && wasRequestRefused);
+    },
+    async takePhoto() {
+      // Without the permission, iOS opens a black camera and reports no error.
+      const status = await request(permission);
+      wasRequestRefused = status === RESULTS.DENIED || status === RESULTS.BLOCKED;
+      if (wasRequestRefused) {
+        return { outcome: 'permission_denied' };
+      }
+      const response = await launchCamera({ ...PICKER_OPTIONS, presentationStyle: 'fullScreen' });
+      return toPickResult(response, 1);
+    },
+    async pickFromGallery(maxCount) {
+      const response = await launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount });
+      return toPickResult(response, maxCount);
+    },
+  };
+}

@@ -1,4 +1,4 @@
-/** react-native-dotenv inlines these from .env. An empty or absent value is undefined. */
+/** react-native-dotenv inlines these from .env. A value that is not set is empty or undefined. */
 declare module '@env' {
   export const FIREBASE_API_KEY: string | undefined;
   export const FIREBASE_PROJECT_ID: string | undefined;

@@ -1,8 +1,8 @@
+import { FIREBASE_API_KEY, FIREBASE_APP_ID, FIREBASE_PROJECT_ID } from '@env';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
-import { FIREBASE_API_KEY, FIREBASE_APP_ID, FIREBASE_PROJECT_ID } from '@env';
 import type { FirebaseClients } from '../api/firebaseBackend';
 import { authPersistence } from './authPersistence';
 import { requireSetting } from './requireSetting';

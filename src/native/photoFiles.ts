@@ -36,8 +36,12 @@ export const photoFiles: PhotoFiles = {
   },
   async deletePhoto(uid, photoId) {
     const filePath = getFilePath(uid, photoId);
-    if (await exists(filePath)) {
+    try {
       await unlink(filePath);
+    } catch (error) {
+      if (await exists(filePath)) {
+        throw error;
+      }
     }
   },
 };
