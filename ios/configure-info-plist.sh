@@ -7,7 +7,7 @@ env_file="$SRCROOT/../.env"
 
 maps_api_key=""
 if [ -f "$env_file" ]; then
-  maps_api_key=$(sed -n 's/^GOOGLE_MAPS_API_KEY=//p' "$env_file" | tr -d '[:space:]')
+  maps_api_key=$(sed -n 's/^GOOGLE_MAPS_IOS_KEY=//p' "$env_file" | tr -d '[:space:]')
 fi
 # The Maps SDK crashes on an empty key, but only draws a blank map for an invalid one.
 plutil -replace GMSApiKey -string "${maps_api_key:-unset}" "$info_plist"

@@ -1,4 +1,4 @@
-import { GOOGLE_MAPS_API_KEY } from '@env';
+import { GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } from '@env';
 import { Platform } from 'react-native';
 import type { DeviceServices } from '../services/services';
 import AndroidDatePicker from './AndroidDatePicker';
@@ -11,6 +11,9 @@ import { linkOpener } from './linkOpener';
 import { photoFiles } from './photoFiles';
 import { storage } from './storage';
 
+const isIos = Platform.OS === 'ios';
+const mapsApiKey = isIos ? GOOGLE_MAPS_IOS_KEY : GOOGLE_MAPS_ANDROID_KEY;
+
 export const deviceServices: DeviceServices = {
   storage,
   connectivity,
@@ -18,6 +21,6 @@ export const deviceServices: DeviceServices = {
   photoFiles,
   haptics,
   linkOpener,
-  DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
-  MapView: GOOGLE_MAPS_API_KEY ? GoogleMapView : null,
+  DatePicker: isIos ? IosDatePicker : AndroidDatePicker,
+  MapView: mapsApiKey ? GoogleMapView : null,
 };
