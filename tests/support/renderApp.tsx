@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import FakeApp, { startAppPhone, type FakeAppOptions } from '../../dev/harness/FakeApp';
 import { flushMicrotasks, type FakePhone } from '../../dev/harness/FakePhone';
 
@@ -45,6 +46,18 @@ export async function restartApp(
   screen.unmount();
   await phone.restartApp();
   await mountApp(phone, options);
+}
+
+/** Calls the listeners that are still subscribed to the Jest preset's AppState mock. */
+export function returnToForeground() {
+  const { calls, results } = AppState.addEventListener.mock;
+  return runAndSettle(() =>
+    calls
+      .filter(
+        ([type], index) => type === 'change' && results[index].value.remove.mock.calls.length === 0,
+      )
+      .forEach(([, listener]) => listener('active')),
+  );
 }
 
 export async function pressControl(role: string, name: string | RegExp) {
