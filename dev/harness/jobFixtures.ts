@@ -69,6 +69,10 @@ export async function submitJob(
   await phone.enqueueAction(buildCompletionAction(job, draft, Date.now()));
 }
 
+export async function countPhotoFiles(phone: FakePhone): Promise<number> {
+  return (await phone.services.photoFiles.listPhotoIds(phone.getState().profile.id)).length;
+}
+
 export function withdrawJob(phone: FakePhone, job: Job): Promise<void> {
   phone.server.deleteDocument('jobs', job.id);
   return flushMicrotasks();

@@ -51,12 +51,13 @@ export function createBrowserCamera(settings: DevSettingsStore): Camera {
       }
       return convertPhotos([pickCyclic(SAMPLE_PHOTO_URIS, nextSampleIndex++)]);
     },
-    async pickFromGallery(maxCount) {
+    // The file chooser has no selection limit, so the app reports any excess.
+    async pickFromGallery() {
       const files = await chooseFiles();
       if (files.length === 0) {
         return { outcome: 'cancelled' };
       }
-      return convertPhotos(files.slice(0, maxCount).map(file => URL.createObjectURL(file)));
+      return convertPhotos(files.map(file => URL.createObjectURL(file)));
     },
   };
 }

@@ -23,8 +23,7 @@ interface DraftEditorState {
   removals: { photo: LocalPhoto; index: number; customerId: string }[];
 }
 
-export interface AddPhotosResult {
-  addedCount: number;
+interface AddPhotosResult {
   /** Photos whose file could not be written. */
   failedCount: number;
   /** Photos beyond MAX_PHOTO_COUNT. */
@@ -53,13 +52,15 @@ export class JobDraftEditor {
   }
 
   async addPhotos(job: Job, pickedPhotos: PickedPhoto[]): Promise<AddPhotosResult> {
-    const results = await Promise.allSettled(pickedPhotos.map(photo => this.saveFile(photo)));
+    // Submitted photos are ordered by taken_at, so each photo of one pick gets its own value.
+    const results = await Promise.allSettled(
+      pickedPhotos.map((photo, index) => this.saveFile(photo, Date.now() + index)),
+    );
     const photos = results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
     const addedCount =
       photos.length > 0 ? await this.runInOrder(() => this.attachPhotos(job, photos)) : 0;
     await this.deleteUnusedFiles(photos.slice(addedCount));
     return {
-      addedCount,
       failedCount: pickedPhotos.length - photos.length,
       excessCount: photos.length - addedCount,
     };
@@ -155,8 +156,11 @@ export class JobDraftEditor {
     return this.engine.records.updateRecord('jobDrafts', this.jobId, () => draft);
   }
 
-  private async saveFile({ uri, width, height }: PickedPhoto): Promise<LocalPhoto> {
-    const photo = { id: generateId(), width, height, taken_at: Date.now(), label: null };
+  private async saveFile(
+    { uri, width, height }: PickedPhoto,
+    takenAt: number,
+  ): Promise<LocalPhoto> {
+    const photo = { id: generateId(), width, height, taken_at: takenAt, label: null };
     await this.photoFiles.savePhoto(this.engine.store.getState().profile.id, photo.id, uri);
     return photo;
   }

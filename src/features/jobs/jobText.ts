@@ -2,24 +2,27 @@ import { toCalendarDate, type CalendarDate } from '../../domain/dates';
 import { MAX_NOTES_LENGTH, type Job } from '../../domain/documents';
 import { getNotesLength } from '../../domain/jobDraft';
 import { formatDate, formatRelativeDate, formatTime } from '../../utils/dateText';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 
 export const WORK_KEPT_TEXT = 'Your notes and photos are still on this phone.';
 
-type TimeWindow = Pick<Job, 'window_start' | 'window_end'>;
-
-/** "10:00–12:00", "From 13:00", "By 12:00" or "Any time". */
-export function formatTimeWindow({ window_start: start, window_end: end }: TimeWindow): string {
+export function getTimeWindowParts({
+  window_start: start,
+  window_end: end,
+}: Job): [string, string] {
   if (start) {
-    return end ? `${start}–${end}` : `From ${start}`;
+    return end ? [start, end] : ['From', start];
   }
-  return end ? `By ${end}` : 'Any time';
+  return end ? ['By', end] : ['Any', 'time'];
 }
 
 /** "Today, 10:00–12:00" or "Thu 14 Jan · From 13:00". */
 export function formatJobSchedule(job: Job, today: CalendarDate): string {
-  const separator = job.window_start && job.window_end ? ', ' : ' · ';
-  return formatRelativeDate(job.date, today) + separator + formatTimeWindow(job);
+  const date = formatRelativeDate(job.date, today);
+  const parts = getTimeWindowParts(job);
+  return job.window_start && job.window_end
+    ? `${date}, ${parts.join('–')}`
+    : joinDetails([date, parts.join(' ')]);
 }
 
 /** "Completed at 11:40", with the date when it is not `today`. */

@@ -11,10 +11,10 @@ import { selectIsOnline } from '../../store/syncSelectors';
 /** `local`: the build has no MediaStore. `missing`: there is no file to upload. */
 export type UploadStatus = 'pending' | 'uploading' | 'uploaded' | 'failed' | 'missing' | 'local';
 
-export type SubmittedPhoto = Photo & { uploadStatus: UploadStatus };
+type SubmittedPhoto = (LocalPhoto | Photo) & { uploadStatus: UploadStatus };
 
 /** Submitted notes and photos that the server refused or will refuse. They are in the outbox. */
-export interface RejectedWork {
+interface RejectedWork {
   notes: string;
   photos: LocalPhoto[];
   /** Every unacknowledged item of the job, in send order. */
@@ -43,11 +43,23 @@ function isItemOfJob({ payload }: OutboxItem, jobId: string): boolean {
   return 'job_id' in payload && payload.job_id === jobId;
 }
 
-function getUploadStatus(photo: Photo, items: OutboxItem[], state: UploadState): UploadStatus {
+function getQueuedPhotos(items: OutboxItem[]): LocalPhoto[] {
+  return items.flatMap(item => (item.kind === 'uploadPhoto' ? [item.payload.photo] : []));
+}
+
+function compareTakenAt(first: LocalPhoto, second: LocalPhoto): number {
+  return first.taken_at - second.taken_at;
+}
+
+function getUploadStatus(
+  photo: LocalPhoto | Photo,
+  items: OutboxItem[],
+  state: UploadState,
+): UploadStatus {
   const item = items.find(
     ({ kind, payload }) => kind === 'uploadPhoto' && payload.photo.id === photo.id,
   );
-  if (photo.uploaded || item?.status === 'acknowledged') {
+  if (('uploaded' in photo && photo.uploaded) || item?.status === 'acknowledged') {
     return 'uploaded';
   }
   if (!item || item.last_error === 'photo_file_missing') {
@@ -66,7 +78,7 @@ function getUploadStatus(photo: Photo, items: OutboxItem[], state: UploadState):
 
 function findRejectedWork(serverJob: Job | undefined, items: OutboxItem[]): RejectedWork | null {
   const completion = items.find(item => item.kind === 'completeJob');
-  const photos = items.flatMap(item => (item.kind === 'uploadPhoto' ? [item.payload.photo] : []));
+  const photos = getQueuedPhotos(items);
   if (!completion) {
     return !serverJob && photos.length > 0
       ? { notes: '', photos, items, isRetryable: false }
@@ -111,15 +123,19 @@ export const selectJobWork = createSelector(
     const unacknowledgedItems = items.filter(item => item.status !== 'acknowledged');
     const rejectedWork = findRejectedWork(serverJob, unacknowledgedItems);
     const rejectedPhotoIds = new Set(rejectedWork?.photos.map(photo => photo.id));
-    const photos = Array.from(allPhotos.values())
-      .filter(photo => photo.job_id === jobId && !rejectedPhotoIds.has(photo.id))
-      .sort((first, second) => first.taken_at - second.taken_at);
+    const photos = Array.from(allPhotos.values()).filter(photo => photo.job_id === jobId);
+    // A failed upload leaves the replay, so its photo may be in the outbox alone.
+    const workerPhotos = [
+      ...photos.filter(photo => photo.taken_by !== null),
+      ...getQueuedPhotos(items).filter(photo => !allPhotos.has(photo.id)),
+    ];
 
     return {
       isEditable: job !== undefined && isJobOpen(job) && !rejectedWork,
-      officePhotos: photos.filter(photo => photo.taken_by === null),
-      submittedPhotos: photos
-        .filter(photo => photo.taken_by !== null)
+      officePhotos: photos.filter(photo => photo.taken_by === null).sort(compareTakenAt),
+      submittedPhotos: workerPhotos
+        .filter(photo => !rejectedPhotoIds.has(photo.id))
+        .sort(compareTakenAt)
         .map(photo => ({ ...photo, uploadStatus: getUploadStatus(photo, items, uploadState) })),
       isCompletionPending: unacknowledgedItems.some(item => item.kind === 'completeJob'),
       rejectedWork,

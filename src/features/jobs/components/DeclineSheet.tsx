@@ -8,7 +8,7 @@ import { getCustomerName } from '../../../utils/customers';
 import { joinDetails } from '../../../utils/text';
 import { formatJobSchedule } from '../jobText';
 
-const PRESET_REASONS = ['Fully booked', 'Too far away', 'Not my trade', 'Not working'];
+const PRESET_REASONS = ['Fully booked', 'Too far away', 'Not my trade', 'Day off'];
 
 interface DeclineSheetProps {
   job: Job;

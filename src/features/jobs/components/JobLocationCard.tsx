@@ -6,7 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   ButtonRow,
@@ -38,8 +38,10 @@ interface DetailLineProps {
 
 function DetailLine({ icon, text, isLink }: DetailLineProps): ReactElement {
   return (
-    <Stack direction="row" gap={SPACING.controlGap}>
-      <Icon icon={icon} size={18} color="onSurfaceVariant" />
+    <Stack direction="row" align="flex-start" gap={SPACING.controlGap}>
+      <View style={styles.lineIcon}>
+        <Icon icon={icon} size={18} color="onSurfaceVariant" />
+      </View>
       <Text
         variant={isLink ? 'bodyStrong' : 'body'}
         color={isLink ? 'primaryText' : 'onSurface'}
@@ -120,6 +122,7 @@ const PHONE_PADDING = (SIZES.touchTarget - TYPOGRAPHY.bodyStrong.lineHeight) / 2
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.page },
+  lineIcon: { marginTop: 2 },
   lineText: { flexShrink: 1 },
   phoneButton: {
     alignSelf: 'flex-start',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, SectionHeader, Text } from '../../../components/ui';
+import { Button, SectionHeader } from '../../../components/ui';
 import type { Job } from '../../../domain/documents';
 import type { JobDraft } from '../../../domain/localRecords';
 import type { PhotoGroup } from '../../../navigation/routes';
@@ -28,13 +28,16 @@ export default function JobSections({
   const today = useAccountState(state => state.today);
 
   const officeSection = job && (
-    <NotesSection title="From the office" notes={job.description.trim() || 'No details given.'}>
+    <NotesSection
+      title="From the office"
+      detail={isEditable ? undefined : formatJobSchedule(job, today)}
+      notes={job.description.trim() || 'No details given.'}
+    >
       <PhotoGrid
         photos={officePhotos}
         noun="Office photo"
         onOpen={photoId => onOpenPhoto('office', photoId)}
       />
-      {!isEditable && <Text variant="secondary">{formatJobSchedule(job, today)}</Text>}
     </NotesSection>
   );
 

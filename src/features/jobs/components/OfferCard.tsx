@@ -36,12 +36,9 @@ function OfferCard({ job, isCompact, onOpen, onAccept, onDecline }: OfferCardPro
   const syncStatus = useAccountState(state => selectDocumentSyncStatus(state, job.id));
   const name = getCustomerName(customer);
   const schedule = (
-    <Stack direction="row" gap={6} style={styles.shrinking}>
-      <Icon icon={Clock} size={16} color={isCompact ? 'accent' : 'onInverseVariant'} />
-      <Text variant="secondary" color="onInverseVariant" style={styles.shrinking}>
-        {formatJobSchedule(job, today)}
-      </Text>
-    </Stack>
+    <Text variant="secondary" color="onInverseVariant" style={styles.shrinking}>
+      {formatJobSchedule(job, today)}
+    </Text>
   );
 
   if (isCompact) {
@@ -77,7 +74,10 @@ function OfferCard({ job, isCompact, onOpen, onAccept, onDecline }: OfferCardPro
       <Touchable onPress={() => onOpen(job.id)} style={styles.summary}>
         <Stack direction="row" justify="space-between" gap={SPACING.controlGap} isWrapping>
           <JobStatusBadge status={job.status} />
-          {schedule}
+          <Stack direction="row" gap={6} style={styles.shrinking}>
+            <Icon icon={Clock} size={16} color="onInverseVariant" />
+            {schedule}
+          </Stack>
           <PendingBadge status={syncStatus} />
         </Stack>
         <Stack>
@@ -89,7 +89,7 @@ function OfferCard({ job, isCompact, onOpen, onAccept, onDecline }: OfferCardPro
           </Text>
         </Stack>
         {job.description ? (
-          <Text color="onInverse" numberOfLines={3}>
+          <Text variant="callout" color="onInverse" numberOfLines={3}>
             {job.description}
           </Text>
         ) : null}

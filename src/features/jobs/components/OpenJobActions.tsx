@@ -21,7 +21,12 @@ export default function OpenJobActions({ job, onComplete }: OpenJobActionsProps)
 
   return (
     <ActionBar>
-      <Stack direction="row" gap={SPACING.controlGap} style={isTouchLocked && styles.touchLocked}>
+      <Stack
+        collapsable={false}
+        direction="row"
+        gap={SPACING.controlGap}
+        style={isTouchLocked && styles.touchLocked}
+      >
         {job.status !== 'offered' && <CameraButton job={job} />}
         <Stack isFlexible>
           {job.status === 'offered' && (

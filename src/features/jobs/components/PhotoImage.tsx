@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from '../../../components/ui';
 import type { LocalPhoto } from '../../../domain/localRecords';
-import { createThemedStyles } from '../../../theme';
+import { createThemedStyles, SPACING } from '../../../theme';
 import { usePhotoUri } from '../hooks/usePhotoUri';
 
 interface PhotoImageProps {
   photo: LocalPhoto;
+  /** Shown under the icon that stands for a photo which cannot be loaded. */
+  fallbackText?: string;
   /** Must give the image its size. */
   style: StyleProp<ViewStyle>;
 }
 
-export default function PhotoImage({ photo, style }: PhotoImageProps): ReactElement {
+export default function PhotoImage({ photo, fallbackText, style }: PhotoImageProps): ReactElement {
   const styles = useStyles();
   const { uri, reportLoadError } = usePhotoUri(photo);
 
@@ -29,16 +31,12 @@ export default function PhotoImage({ photo, style }: PhotoImageProps): ReactElem
       ) : null}
       {uri === null && (
         <>
-          <Icon icon={ImageOff} size={22} color="onSurfaceVariant" />
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.message}
-          >
-            Not available
-          </Text>
+          <Icon icon={ImageOff} size={26} color="onSurfaceVariant" />
+          {fallbackText ? (
+            <Text variant="secondary" align="center">
+              {fallbackText}
+            </Text>
+          ) : null}
         </>
       )}
     </View>
@@ -49,9 +47,8 @@ const useStyles = createThemedStyles(colors => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
+    gap: SPACING.controlGap,
     overflow: 'hidden',
     backgroundColor: colors.outlineVariant,
   },
-  // The bottom margin keeps the text clear of a tile's badge.
-  message: { marginTop: 4, marginBottom: 20 },
 }));

@@ -19,11 +19,20 @@ export default function PhotoPager({
   onIndexChange,
 }: PhotoPagerProps): ReactElement {
   const galleryRef = useRef<GalleryRefType>(null);
+  const indexRef = useRef(index);
   const [size, setSize] = useState({ width: 0, height: 0 });
 
   useEffect(() => {
+    indexRef.current = index;
     galleryRef.current?.setIndex(index);
   }, [index]);
+
+  /** The gallery also reports the index that it mounts with, which is not a swipe. */
+  function handleIndexChange(galleryIndex: number): void {
+    if (galleryIndex !== indexRef.current) {
+      onIndexChange(galleryIndex);
+    }
+  }
 
   return (
     <View
@@ -42,9 +51,13 @@ export default function PhotoPager({
         gap={SPACING.page}
         keyExtractor={photo => photo.id}
         renderItem={photo => (
-          <PhotoImage photo={photo} style={fitContainer(photo.width / photo.height, size)} />
+          <PhotoImage
+            photo={photo}
+            fallbackText="This photo isn’t on your phone."
+            style={fitContainer(photo.width / photo.height, size)}
+          />
         )}
-        onIndexChange={onIndexChange}
+        onIndexChange={handleIndexChange}
       />
     </View>
   );

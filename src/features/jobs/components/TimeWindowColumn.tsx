@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/ui';
 import type { Job } from '../../../domain/documents';
 import { getMaxFontScale, TYPOGRAPHY } from '../../../theme';
-import { formatTimeWindow } from '../jobText';
+import { getTimeWindowParts } from '../jobText';
 
 /** Fits "00:00" at the default font scale. */
 const COLUMN_WIDTH = 46;
@@ -12,24 +12,25 @@ const COLUMN_WIDTH = 46;
 export default function TimeWindowColumn({ job }: { job: Job }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const minWidth = COLUMN_WIDTH * Math.min(fontScale, getMaxFontScale('bodyStrong'));
-  const { window_start: start, window_end: end } = job;
+  const sortTime = job.window_start ?? job.window_end;
 
   return (
-    <Text
-      variant="secondary"
-      isTabular
-      aria-label={formatTimeWindow(job)}
-      style={[styles.column, { minWidth }]}
-    >
-      {!start && !end && 'Any\ntime'}
-      {start && !end && 'From\n'}
-      {!start && end && 'By\n'}
-      <Text variant="bodyStrong">{start ?? end}</Text>
-      {start && end && `\n${end}`}
-    </Text>
+    <View style={[styles.column, { minWidth }]}>
+      {getTimeWindowParts(job).map((part, index) => (
+        <Text
+          key={index}
+          variant={part === sortTime ? 'bodyStrong' : 'secondary'}
+          isTabular
+          style={styles.line}
+        >
+          {part}
+        </Text>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'flex-start', lineHeight: TYPOGRAPHY.bodyStrong.lineHeight },
+  column: { alignSelf: 'flex-start', gap: 1 },
+  line: { lineHeight: TYPOGRAPHY.bodyStrong.lineHeight },
 });

@@ -91,7 +91,8 @@ export default function JobsTodayView({
   return (
     <Screen>
       <TabHeader title="Today" overline={formatLongDate(today)} />
-      <View style={[styles.list, isTouchLocked && styles.touchLocked]}>
+      {/* A collapsable view would reparent the list at each change of pointerEvents. */}
+      <View collapsable={false} style={[styles.list, isTouchLocked && styles.touchLocked]}>
         <FlashList
           data={buildTodayItems(jobsToday, status === 'loaded')}
           renderItem={renderItem}

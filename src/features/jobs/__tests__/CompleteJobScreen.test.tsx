@@ -1,0 +1,297 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildSingleJobScenario,
+  storeDraft,
+  withdrawJob,
+} from '../../../../dev/harness/jobFixtures';
+import { stallRequest } from '../../../../dev/harness/serviceOverrides';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  returnToForeground,
+  runAndSettle,
+} from '../../../../tests/support/renderApp';
+
+const { scenario, job } = buildSingleJobScenario();
+const routes = [{ name: 'CompleteJob', params: { jobId: job.id } }];
+
+function renderForm(draft = null) {
+  return renderApp({
+    scenario,
+    routes,
+    preparePhone: phone => draft && storeDraft(phone, job, draft),
+  });
+}
+
+function getServerJob(phone) {
+  return phone.server.documents.jobs.get(job.id);
+}
+
+function getPhotoNames() {
+  return screen.queryAllByLabelText(/^Photo \d/).map(photo => photo.props.accessibilityLabel);
+}
+
+describe('notes', () => {
+  test('are required', async () => {
+    const phone = await renderForm({ notes: '  ' });
+
+    await pressButton('Submit');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Add a note about the work before you submit.',
+    );
+    expect(getServerJob(phone).status).toBe('accepted');
+  });
+
+  test('are counted in UTF-16 units after trimming', async () => {
+    await renderForm();
+
+    await enterText('Notes', ' Done 🔧 ');
+
+    expect(screen.getByText('7 / 2000')).toBeVisible();
+  });
+
+  test('are kept whole and flagged after a paste over the limit', async () => {
+    await renderForm();
+
+    await enterText('Notes', 'x'.repeat(2050));
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('x'.repeat(2050));
+    expect(screen.getByRole('alert')).toHaveTextContent(/50 characters too long/);
+  });
+
+  test('start from a preset, which is offered only while they are empty', async () => {
+    await renderForm();
+
+    await pressButton('Needs parts');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Needs parts');
+    expect(screen.queryByRole('button', { name: 'All done' })).toBeNull();
+  });
+});
+
+describe('the draft', () => {
+  test('marks the job’s row after Back', async () => {
+    await renderForm();
+    await enterText('Notes', 'Valve replaced');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /Helen Marsh/ })).toHaveTextContent(/Draft/);
+  });
+
+  test('survives the app being killed behind the camera', async () => {
+    const phone = await renderForm({ photoCount: 1 });
+    jest.spyOn(phone.services.camera, 'takePhoto').mockImplementation(stallRequest);
+    await enterText('Notes', 'Valve replaced');
+    await pressButton('Take photo');
+
+    await restartApp(phone, { routes });
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Valve replaced');
+    expect(getPhotoNames()).toEqual(['Photo 1, Before']);
+  });
+
+  test('stays on screen, with a warning, when it cannot be stored', async () => {
+    const phone = await renderForm();
+    phone.storage.isFull = true;
+
+    await enterText('Notes', 'Valve replaced');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Your draft isn’t saved/);
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Valve replaced');
+  });
+
+  test('keeps every word when the job is withdrawn during typing', async () => {
+    const phone = await renderForm();
+    fireEvent.changeText(screen.getByLabelText('Notes'), 'Valve repl');
+
+    await runAndSettle(() => withdrawJob(phone, job));
+
+    expect(screen.getByText('This job was withdrawn.')).toBeVisible();
+    expect(screen.getByText('Valve repl')).toBeVisible();
+  });
+
+  test('stays viewable when the job is closed elsewhere', async () => {
+    const phone = await renderForm({ notes: 'Valve replaced' });
+
+    await runAndSettle(() => phone.server.updateDocument('jobs', job.id, { status: 'completed' }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^This job is already closed/);
+    expect(screen.getByText('Valve replaced')).toBeVisible();
+  });
+});
+
+describe('photos', () => {
+  test('are limited in the gallery to the number that still fits', async () => {
+    await renderForm({ photoCount: 9 });
+
+    await pressButton('From gallery');
+
+    expect(screen.getByText('10 of 10')).toBeVisible();
+    expect(screen.queryByText(/added$/)).toBeNull();
+  });
+
+  test('are kept when another picture of the selection is unreadable', async () => {
+    const phone = await renderForm();
+    jest.spyOn(phone.services.camera, 'pickFromGallery').mockResolvedValue({
+      outcome: 'picked',
+      photos: [{ uri: 'file:///a.jpg', width: 1600, height: 1200 }],
+      unreadableCount: 1,
+    });
+
+    await pressButton('From gallery');
+
+    expect(screen.getByText('1 picture couldn’t be read.')).toBeOnTheScreen();
+    expect(getPhotoNames()).toEqual(['Photo 1']);
+  });
+
+  test('can be tried again after the camera fails', async () => {
+    const phone = await renderForm();
+    jest.spyOn(phone.services.camera, 'takePhoto').mockRejectedValue(new Error('Camera in use'));
+
+    await pressButton('Take photo');
+
+    expect(screen.getByText('Couldn’t open the camera')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+  });
+
+  test('return to the grid on Undo', async () => {
+    await renderForm({ photoCount: 2 });
+    await pressButton('Remove photo 1');
+
+    await pressButton('Undo');
+
+    expect(getPhotoNames()).toEqual(['Photo 1, Before', 'Photo 2, After']);
+  });
+});
+
+describe('a denied camera', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await renderForm({ notes: 'All done' });
+    phone.settings.setState({ isCameraDenied: true });
+    await pressButton('Take photo');
+  });
+
+  test('offers the phone’s settings', async () => {
+    await pressButton('Open settings');
+
+    expect(phone.openedUrls).toEqual(['app-settings:']);
+  });
+
+  test('leaves the gallery and Submit working', async () => {
+    await pressButton('From gallery');
+    await pressButton('Submit');
+
+    expect(phone.mediaStore.uriByKey.size).toBe(2);
+  });
+
+  test('is cleared on returning with the permission granted', async () => {
+    phone.settings.setState({ isCameraDenied: false });
+
+    await returnToForeground();
+
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeVisible();
+  });
+});
+
+describe('the viewer', () => {
+  test('pages on from the photo that was opened', async () => {
+    await renderForm({ photoCount: 3 });
+    await pressButton('Photo 2, After');
+
+    await pressButton('Next photo');
+
+    expect(screen.getByRole('heading', { name: '3 of 3' })).toBeVisible();
+  });
+
+  test.each([
+    ['changes', 'After', 'Photo 1, After'],
+    ['clears', 'Before', 'Photo 1'],
+  ])('%s a label', async (_description, label, expectedName) => {
+    await renderForm({ photoCount: 1 });
+    await pressButton('Photo 1, Before');
+
+    await pressControl('checkbox', label);
+    await pressButton('Close');
+
+    expect(getPhotoNames()).toEqual([expectedName]);
+  });
+
+  test('returns to a removed photo on Undo', async () => {
+    await renderForm({ photoCount: 3 });
+    await pressButton('Photo 3');
+    await pressButton('Remove photo');
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('heading', { name: '3 of 3' })).toBeVisible();
+  });
+
+  test('closes when the last photo is removed, and leaves Undo on the form', async () => {
+    await renderForm({ photoCount: 1 });
+    await pressButton('Photo 1, Before');
+
+    await pressButton('Remove photo');
+    await pressButton('Undo');
+
+    expect(screen.getByText('1 of 10')).toBeVisible();
+  });
+});
+
+describe('Submit', () => {
+  test('starts and completes an accepted job, with trimmed notes', async () => {
+    const phone = await renderForm({ notes: ' Valve replaced\n' });
+
+    await pressButton('Submit');
+
+    expect(getServerJob(phone)).toMatchObject({ status: 'completed', notes: 'Valve replaced' });
+  });
+
+  test('returns to Today with a confirmation and haptics while offline', async () => {
+    const phone = await renderForm({ notes: 'All done' });
+    const playSuccess = jest.spyOn(phone.services.haptics, 'playSuccess');
+    await runAndSettle(() => phone.setOnline(false));
+
+    await pressButton('Submit');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+    expect(screen.getByText('Job completed')).toBeOnTheScreen();
+    expect(playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('completes once on a double tap', async () => {
+    const phone = await renderForm({ notes: 'All done', photoCount: 1 });
+    const enqueueAction = jest.spyOn(phone.getEngine().actions, 'enqueueAction');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+    await pressButton('Submit');
+
+    expect(enqueueAction).toHaveBeenCalledTimes(1);
+  });
+
+  test('leaves no draft when the keyboard commits a correction after the tap', async () => {
+    const phone = await renderForm({ notes: 'All don' });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+    await enterText('Notes', 'All done');
+
+    expect(phone.getState().records.jobDrafts.size).toBe(0);
+  });
+
+  test('succeeds on a second attempt after a failed save', async () => {
+    const phone = await renderForm({ notes: 'All done' });
+    phone.storage.isFull = true;
+    await pressButton('Submit');
+
+    phone.storage.isFull = false;
+    await pressButton('Submit');
+
+    expect(getServerJob(phone).notes).toBe('All done');
+  });
+});
