@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
+import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import type { Visit } from '../../../domain/documents';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useAccountState } from '../../../store/accountStore';
 import { useSyncEngine } from '../../../sync/contexts';
 import { TakePaymentSheet } from '../../payments';
-import DoubleTapGuard from '../components/DoubleTapGuard';
 import MoveVisitsSheet from '../components/MoveVisitsSheet';
 import { useCloseAtMidnight } from '../hooks/useCloseAtMidnight';
 import { selectDaySummary } from '../selectors';

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
+import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useAccountState } from '../../../store/accountStore';
 import { useSyncEngine } from '../../../sync/contexts';
-import DoubleTapGuard from '../components/DoubleTapGuard';
 import VisitListModal from '../components/VisitListModal';
 import VisitSheet from '../components/VisitSheet';
 import { useCloseAtMidnight } from '../hooks/useCloseAtMidnight';

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 export const GUARD_DURATION_MS = 500;
 
 interface DoubleTapGuardProps {
-  /** Each new value starts the guard again. */
-  revision?: number;
+  /** Each new value starts the guard again. Null guards nothing. */
+  revision?: number | null;
   children: ReactNode;
 }
 
@@ -16,6 +16,7 @@ export default function DoubleTapGuard({
   children,
 }: DoubleTapGuardProps): ReactElement {
   const [enabledRevision, setEnabledRevision] = useState<number | null>(null);
+  const isGuarded = revision !== null && revision !== enabledRevision;
 
   useEffect(() => {
     const timer = setTimeout(() => setEnabledRevision(revision), GUARD_DURATION_MS);
@@ -24,10 +25,7 @@ export default function DoubleTapGuard({
 
   // With collapsable, each change of pointerEvents would reparent the native children.
   return (
-    <View
-      collapsable={false}
-      style={[styles.container, enabledRevision !== revision && styles.guarded]}
-    >
+    <View collapsable={false} style={[styles.container, isGuarded && styles.guarded]}>
       {children}
     </View>
   );
