@@ -38,6 +38,8 @@ export class SyncEngine {
   readonly store: AccountStore;
   readonly actions: ActionQueue;
   readonly records: LocalRecordStore;
+  /** Photos whose files the clean-up keeps although no stored record may name them. */
+  readonly retainedPhotoIds = new Set<string>();
   private readonly api: AccountApi;
   private readonly cache: DocumentCache;
   private readonly outbox: Outbox;
@@ -236,7 +238,9 @@ export class SyncEngine {
     // An unreadable record may name any file.
     if (this.store.getState().unreadableRecordCount === 0) {
       const usedPhotoIds = getUsedPhotoIds(this.store.getState());
-      const unusedPhotoIds = storedPhotoIds.filter(id => !usedPhotoIds.has(id));
+      const unusedPhotoIds = storedPhotoIds.filter(
+        id => !usedPhotoIds.has(id) && !this.retainedPhotoIds.has(id),
+      );
       await Promise.all(unusedPhotoIds.map(id => photoFiles.deletePhoto(uid, id)));
     }
   }

@@ -59,7 +59,7 @@ export class JobDraftEditor {
     const photos = results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : []));
     const addedCount =
       photos.length > 0 ? await this.runInOrder(() => this.attachPhotos(job, photos)) : 0;
-    await this.deleteUnusedFiles(photos.slice(addedCount));
+    await this.releaseFiles(photos.slice(addedCount));
     return {
       failedCount: pickedPhotos.length - photos.length,
       excessCount: photos.length - addedCount,
@@ -82,6 +82,7 @@ export class JobDraftEditor {
     if (!draft || !photo) {
       return;
     }
+    this.engine.retainedPhotoIds.add(photoId);
     const removal = { photo, index: draft.photos.indexOf(photo), customerId: draft.customer_id };
     this.store.setState(({ removals }) => ({ removals: [removal, ...removals] }));
     clearTimeout(this.undoTimer);
@@ -123,11 +124,12 @@ export class JobDraftEditor {
   submitDraft(job: Job, enqueueAction: (action: Mutation[]) => Promise<boolean>): Promise<boolean> {
     return this.runInOrder(async () => {
       const emptyDraft = buildEmptyDraft(job.customer_id);
-      const action = buildCompletionAction(job, this.getDraft() ?? emptyDraft, Date.now());
-      const isStored = await enqueueAction(action);
+      const draft = this.getDraft() ?? emptyDraft;
+      const isStored = await enqueueAction(buildCompletionAction(job, draft, Date.now()));
       if (isStored) {
         await this.setDraft(emptyDraft);
         await this.endUndoWindow();
+        await this.releaseFiles(draft.photos);
       }
       return isStored;
     });
@@ -139,7 +141,7 @@ export class JobDraftEditor {
     await this.writeRecord(null);
     this.store.setState({ unsavedDraft: null, hasSaveFailed: false });
     await this.endUndoWindow();
-    await this.deleteUnusedFiles(photos);
+    await this.releaseFiles(photos);
   }
 
   private getDraft(): JobDraft | undefined {
@@ -161,6 +163,7 @@ export class JobDraftEditor {
     takenAt: number,
   ): Promise<LocalPhoto> {
     const photo = { id: generateId(), width, height, taken_at: takenAt, label: null };
+    this.engine.retainedPhotoIds.add(photo.id);
     await this.photoFiles.savePhoto(this.engine.store.getState().profile.id, photo.id, uri);
     return photo;
   }
@@ -195,13 +198,14 @@ export class JobDraftEditor {
     const { removals } = this.store.getState();
     clearTimeout(this.undoTimer);
     this.store.setState({ removals: [] });
-    return this.deleteUnusedFiles(removals.map(({ photo }) => photo));
+    return this.releaseFiles(removals.map(({ photo }) => photo));
   }
 
-  /** A file that cannot be deleted now is deleted by the engine's next clean-up. */
-  private async deleteUnusedFiles(photos: LocalPhoto[]): Promise<void> {
+  /** Deletes the files that nothing uses, and leaves the rest to the engine's clean-up. */
+  private async releaseFiles(photos: LocalPhoto[]): Promise<void> {
     const state = this.engine.store.getState();
     const usedIds = getUsedPhotoIds(state);
+    photos.forEach(({ id }) => this.engine.retainedPhotoIds.delete(id));
     await Promise.allSettled(
       photos
         .filter(({ id }) => !usedIds.has(id))

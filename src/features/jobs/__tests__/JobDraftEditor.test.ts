@@ -1,4 +1,4 @@
-import { FakePhone } from '../../../../dev/harness/FakePhone';
+import { FakePhone, flushMicrotasks } from '../../../../dev/harness/FakePhone';
 import {
   buildSingleJobScenario,
   countPhotoFiles,
@@ -159,6 +159,32 @@ describe('removing photos', () => {
     await editor.undoRemovals();
 
     expect(getStoredDraft().photos).toHaveLength(10);
+  });
+});
+
+describe('the clean-up at midnight', () => {
+  async function passMidnight() {
+    jest.setSystemTime(new Date('2027-01-13T00:00:00Z'));
+    await phone.getEngine().handleForeground();
+    await flushMicrotasks();
+  }
+
+  test('keeps the file of a removal that can still be undone', async () => {
+    await addPhotos(1);
+    await removePhotoAt(0);
+
+    await passMidnight();
+
+    expect(await countPhotoFiles(phone)).toBe(1);
+  });
+
+  test('keeps the file of a draft that could not be stored', async () => {
+    phone.storage.isFull = true;
+    await addPhotos(1);
+
+    await passMidnight();
+
+    expect(await countPhotoFiles(phone)).toBe(1);
   });
 });
 
