@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import {
   buildSingleJobScenario,
   storeDraft,
@@ -6,6 +7,7 @@ import {
 } from '../../../../dev/harness/jobFixtures';
 import { stallRequest } from '../../../../dev/harness/serviceOverrides';
 import {
+  advanceTime,
   enterText,
   pressButton,
   pressControl,
@@ -14,16 +16,19 @@ import {
   returnToForeground,
   runAndSettle,
 } from '../../../../tests/support/renderApp';
+import { GUARD_DURATION_MS } from '../../../components/DoubleTapGuard';
 
 const { scenario, job } = buildSingleJobScenario();
 const routes = [{ name: 'CompleteJob', params: { jobId: job.id } }];
 
-function renderForm(draft = null) {
-  return renderApp({
+async function renderForm(draft = null) {
+  const phone = await renderApp({
     scenario,
     routes,
-    preparePhone: phone => draft && storeDraft(phone, job, draft),
+    preparePhone: startedPhone => draft && storeDraft(startedPhone, job, draft),
   });
+  await advanceTime(GUARD_DURATION_MS);
+  return phone;
 }
 
 function getServerJob(phone) {
@@ -70,6 +75,16 @@ describe('notes', () => {
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Needs parts');
     expect(screen.queryByRole('button', { name: 'All done' })).toBeNull();
+  });
+
+  test('keep the caret above the Submit bar, which rises with the keyboard', async () => {
+    await renderForm();
+
+    fireEvent(screen.getByRole('button', { name: 'Submit' }), 'layout', {
+      nativeEvent: { layout: { height: 120 } },
+    });
+
+    expect(screen.UNSAFE_getAllByType(KeyboardAwareScrollView).at(-1).props.bottomOffset).toBe(168);
   });
 });
 

@@ -21,6 +21,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../../../../tests/support/renderApp';
+import { GUARD_DURATION_MS } from '../../../components/DoubleTapGuard';
 import { planRejection } from '../../../domain/mutations/plan';
 
 const WITHDRAWN_TEXT = 'This job was withdrawn.';
@@ -86,7 +87,7 @@ describe('an open job', () => {
     const { phone, job } = await renderDetail({ jobFields: { status: 'offered' } });
 
     await pressButton('Accept');
-    await advanceTime(400);
+    await advanceTime(GUARD_DURATION_MS);
     await pressButton('Start');
 
     expect(phone.server.documents.jobs.get(job.id).status).toBe('in_progress');
@@ -97,6 +98,16 @@ describe('an open job', () => {
 
     await pressButton('Accept');
     await pressButton('Start');
+
+    expect(phone.server.documents.jobs.get(job.id).status).toBe('accepted');
+  });
+
+  test('does not submit its draft on a double tap on Complete', async () => {
+    const { phone, job } = await renderDetail();
+    await runAndSettle(() => storeDraft(phone, job, { notes: 'Half done' }));
+
+    await pressButton('Complete');
+    await pressButton('Submit');
 
     expect(phone.server.documents.jobs.get(job.id).status).toBe('accepted');
   });
@@ -215,6 +226,18 @@ describe('withdrawal', () => {
 
     expect(screen.getByText('Valve is weeping')).toBeVisible();
     expect(queryButton('Photo 1, Before')).toBeVisible();
+  });
+
+  test('leaves nothing on Today once the draft is discarded', async () => {
+    const { phone, job } = await renderDetail();
+    await runAndSettle(() => storeDraft(phone, job, { notes: 'Valve is weeping' }));
+    await runAndSettle(() => withdrawJob(phone, job));
+
+    await pressButton('Discard draft');
+    await pressButton('Discard them');
+    await pressButton('Back to Today');
+
+    expect(screen.queryByText('Helen Marsh')).toBeNull();
   });
 });
 

@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Button,
@@ -59,7 +59,7 @@ interface JobLocationCardProps {
 }
 
 /** Where and when an open job is, and how to reach its customer. */
-export default function JobLocationCard({ job, customer }: JobLocationCardProps): ReactElement {
+function JobLocationCard({ job, customer }: JobLocationCardProps): ReactElement {
   const { openDialer, openDirections, openSms } = useExternalApps();
   const today = useAccountState(state => state.today);
   const workerName = useAccountState(state => state.profile.name);
@@ -116,6 +116,9 @@ export default function JobLocationCard({ job, customer }: JobLocationCardProps)
     </Card>
   );
 }
+
+// Job detail stays mounted under Complete job, and renders at each keystroke of the draft.
+export default memo(JobLocationCard);
 
 /** Makes the phone line a full touch target without moving the lines around it. */
 const PHONE_PADDING = (SIZES.touchTarget - TYPOGRAPHY.bodyStrong.lineHeight) / 2;

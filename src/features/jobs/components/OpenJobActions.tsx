@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import { ActionBar, Button, ButtonRow, Stack } from '../../../components/ui';
 import type { Job } from '../../../domain/documents';
 import { SPACING } from '../../../theme';
@@ -16,19 +16,14 @@ interface OpenJobActionsProps {
 
 /** The actions that an open job's status allows. */
 export default function OpenJobActions({ job, onComplete }: OpenJobActionsProps): ReactElement {
-  const { isTouchLocked, advanceJob } = useJobTransitions();
+  const { guardRevision, advanceJob } = useJobTransitions();
   const [isDeclining, setIsDeclining] = useState(false);
 
   return (
     <ActionBar>
-      <Stack
-        collapsable={false}
-        direction="row"
-        gap={SPACING.controlGap}
-        style={isTouchLocked && styles.touchLocked}
-      >
+      <Stack direction="row" gap={SPACING.controlGap}>
         {job.status !== 'offered' && <CameraButton job={job} />}
-        <Stack isFlexible>
+        <DoubleTapGuard revision={guardRevision}>
           {job.status === 'offered' && (
             <ButtonRow>
               <Button
@@ -59,13 +54,9 @@ export default function OpenJobActions({ job, onComplete }: OpenJobActionsProps)
           {job.status === 'in_progress' && (
             <Button label="Complete" icon={Check} size="large" onPress={onComplete} />
           )}
-        </Stack>
+        </DoubleTapGuard>
       </Stack>
       {isDeclining && <DeclineSheet job={job} onClose={() => setIsDeclining(false)} />}
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({
-  touchLocked: { pointerEvents: 'none' },
-});

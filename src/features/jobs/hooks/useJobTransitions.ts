@@ -1,17 +1,12 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Job } from '../../../domain/documents';
 import { buildJobPayload } from '../../../domain/jobDraft';
 import { useServices } from '../../../services/ServicesContext';
 import { useEnqueueAction } from '../../../sync/useEnqueueAction';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 interface JobTransitions {
-  /**
-   * True just after a transition, which puts another button under the finger and cannot be undone.
-   * The screen ignores touches meanwhile, so that a double tap acts once.
-   */
-  isTouchLocked: boolean;
+  /** For DoubleTapGuard: each transition puts another irreversible action under the finger. */
+  guardRevision: number | null;
   /** Resolves to true once the transition is stored. */
   advanceJob: (job: Job, kind: 'acceptJob' | 'startJob') => Promise<boolean>;
 }
@@ -19,20 +14,13 @@ interface JobTransitions {
 export function useJobTransitions(): JobTransitions {
   const enqueueAction = useEnqueueAction();
   const { haptics } = useServices();
-  const [isTouchLocked, setIsTouchLocked] = useState(false);
-
-  useEffect(() => {
-    if (isTouchLocked) {
-      const timer = setTimeout(() => setIsTouchLocked(false), DOUBLE_TAP_INTERVAL_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [isTouchLocked]);
+  const [guardRevision, setGuardRevision] = useState<number | null>(null);
 
   const advanceJob = useCallback<JobTransitions['advanceJob']>(
     async (job, kind) => {
       const isStored = await enqueueAction([{ kind, payload: buildJobPayload(job) }]);
       if (isStored) {
-        setIsTouchLocked(true);
+        setGuardRevision(revision => (revision ?? 0) + 1);
         haptics.playSuccess();
       }
       return isStored;
@@ -40,5 +28,5 @@ export function useJobTransitions(): JobTransitions {
     [enqueueAction, haptics],
   );
 
-  return { isTouchLocked, advanceJob };
+  return { guardRevision, advanceJob };
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import { buildEmptyDraft, getNotesLength } from '../../../domain/jobDraft';
 import type { JobDraft } from '../../../domain/localRecords';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -26,6 +27,8 @@ export default function CompleteJobScreen({
   const { draft, hasSaveFailed, editor } = useJobDraft(jobId);
   const isEditable = useAccountState(state => selectJobWork(state, jobId).isEditable);
   const isOnline = useAccountState(selectIsOnline);
+  // Submit appears where Complete was, so a double tap could submit notes that were already there.
+  const [guardRevision] = useState(draft?.notes ? 0 : null);
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
   // Submit closes the job and deletes its draft. This copy keeps the form still while it leaves.
   const [submittedDraft, setSubmittedDraft] = useState<JobDraft | null>(null);
@@ -81,18 +84,20 @@ export default function CompleteJobScreen({
   };
 
   return (
-    <CompleteJobView
-      job={job}
-      customer={customer}
-      draft={shownDraft}
-      notesError={isErrorShown ? notesError : null}
-      isDraftSaved={draft !== null && !hasSaveFailed}
-      isOnline={isOnline}
-      onBack={navigation.goBack}
-      onChangeNotes={handleChangeNotes}
-      onOpenPhoto={handleOpenPhoto}
-      onRemovePhoto={handleRemovePhoto}
-      onSubmit={handleSubmit}
-    />
+    <DoubleTapGuard revision={guardRevision}>
+      <CompleteJobView
+        job={job}
+        customer={customer}
+        draft={shownDraft}
+        notesError={isErrorShown ? notesError : null}
+        isDraftSaved={draft !== null && !hasSaveFailed}
+        isOnline={isOnline}
+        onBack={navigation.goBack}
+        onChangeNotes={handleChangeNotes}
+        onOpenPhoto={handleOpenPhoto}
+        onRemovePhoto={handleRemovePhoto}
+        onSubmit={handleSubmit}
+      />
+    </DoubleTapGuard>
   );
 }

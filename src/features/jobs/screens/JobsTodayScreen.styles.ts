@@ -2,8 +2,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  list: { flex: 1 },
-  touchLocked: { pointerEvents: 'none' },
   content: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
   notice: { marginBottom: SPACING.gap },
   spaced: { marginTop: SPACING.gap },

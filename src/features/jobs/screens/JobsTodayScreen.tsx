@@ -21,7 +21,7 @@ export default function JobsTodayScreen({ navigation }: TabScreenProps<'Today'>)
   const status = useQueries(
     useMemo(() => [OPEN_JOBS_QUERY, buildWeekQuery('dispatched', today)], [today]),
   );
-  const { isTouchLocked, advanceJob } = useJobTransitions();
+  const { guardRevision, advanceJob } = useJobTransitions();
   const [decliningJob, setDecliningJob] = useState<Job | null>(null);
   usePhotoPrefetch();
 
@@ -50,7 +50,7 @@ export default function JobsTodayScreen({ navigation }: TabScreenProps<'Today'>)
         jobsToday={jobsToday}
         status={status}
         malformedDocumentCount={malformedDocumentCount}
-        isTouchLocked={isTouchLocked}
+        guardRevision={guardRevision}
         onOpenJob={handleOpenJob}
         onAccept={handleAccept}
         onDecline={setDecliningJob}

@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
@@ -21,7 +22,7 @@ interface JobsTodayViewProps {
   jobsToday: JobsToday;
   status: QueryStatus;
   malformedDocumentCount: number;
-  isTouchLocked: boolean;
+  guardRevision: number | null;
   onOpenJob: (jobId: string) => void;
   onAccept: (job: Job) => unknown;
   onDecline: (job: Job) => void;
@@ -33,7 +34,7 @@ export default function JobsTodayView({
   jobsToday,
   status,
   malformedDocumentCount,
-  isTouchLocked,
+  guardRevision,
   onOpenJob,
   onAccept,
   onDecline,
@@ -91,8 +92,7 @@ export default function JobsTodayView({
   return (
     <Screen>
       <TabHeader title="Today" overline={formatLongDate(today)} />
-      {/* A collapsable view would reparent the list at each change of pointerEvents. */}
-      <View collapsable={false} style={[styles.list, isTouchLocked && styles.touchLocked]}>
+      <DoubleTapGuard revision={guardRevision}>
         <FlashList
           data={buildTodayItems(jobsToday, status === 'loaded')}
           renderItem={renderItem}
@@ -103,7 +103,7 @@ export default function JobsTodayView({
           ListHeaderComponentStyle={malformedDocumentCount > 0 && styles.notice}
           contentContainerStyle={styles.content}
         />
-      </View>
+      </DoubleTapGuard>
     </Screen>
   );
 }
