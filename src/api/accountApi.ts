@@ -6,10 +6,9 @@ import { deletePushToken, savePushToken } from './pushTokens';
 import { fetchDocuments, fetchQuery } from './reads';
 import { applyBalanceMutations, commitPlan } from './writes';
 
-export function createAccountApi(
-  { auth, firestore, functions }: FirebaseClients,
-  profile: Profile,
-): AccountApi {
+export function createAccountApi(clients: FirebaseClients, profile: Profile): AccountApi {
+  const { auth, firestore, functions } = clients;
+
   /** The SDK attaches the current user's token, which must never carry another account's work. */
   async function runAsAccount<T>(request: () => Promise<T>): Promise<T> {
     await auth.authStateReady();
@@ -24,7 +23,7 @@ export function createAccountApi(
     subscribeToQuery: (query, observer) => subscribeToQuery(firestore, profile, query, observer),
     fetchQuery: query => runAsAccount(() => fetchQuery(firestore, profile, query)),
     fetchDocuments: keys => runAsAccount(() => fetchDocuments(firestore, profile, keys)),
-    commitPlan: computePlan => runAsAccount(() => commitPlan(firestore, profile, computePlan)),
+    commitPlan: computePlan => runAsAccount(() => commitPlan(clients, profile, computePlan)),
     applyBalanceMutations: mutations =>
       runAsAccount(() => applyBalanceMutations(functions, mutations)),
     savePushToken: (installationId, token) =>

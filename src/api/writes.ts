@@ -4,7 +4,7 @@ import {
   serverTimestamp,
   Timestamp,
   type Firestore,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import { getDocumentPath } from '../domain/documentKeys';
 import type { Profile } from '../domain/documents';
@@ -19,7 +19,8 @@ import {
   type RejectionCode,
 } from '../domain/mutations/plan';
 import { planFromServerData } from '../domain/serverData';
-import { getErrorCode, isPermissionDenied } from './firebaseErrors';
+import type { FirebaseClients } from './firebaseBackend';
+import { getErrorCode } from './firebaseErrors';
 import { fetchData } from './reads';
 
 const CLIENT_TIMESTAMPS: TimestampFactory = {
@@ -60,7 +61,8 @@ function getRejectionCode(error: unknown): RejectionCode | null {
     case 'permission-denied':
     case 'functions/permission-denied':
       return 'permission_denied';
-    case 'invalid-argument':
+    // The lite SDK reports every HTTP 400 as failed-precondition.
+    case 'failed-precondition':
     case 'functions/invalid-argument':
       return 'invalid_argument';
     default:
@@ -69,32 +71,32 @@ function getRejectionCode(error: unknown): RejectionCode | null {
 }
 
 /**
- * The rules also deny a document that was reassigned, or that changed during the transaction.
- * Planning again from plain reads finds the precise outcome, and only a second denial is final.
+ * The server also refuses a document that was reassigned, or that changed during the transaction.
+ * Planning again from plain reads finds the precise outcome, and only a second refusal is final.
  */
 async function commitOrReplan(
-  firestore: Firestore,
+  { firestore, liteFirestore }: FirebaseClients,
   profile: Profile,
   computePlan: PlanComputation,
 ): Promise<MutationPlan> {
   try {
-    return await runPlanTransaction(firestore, computePlan);
+    return await runPlanTransaction(liteFirestore, computePlan);
   } catch (error) {
-    if (!isPermissionDenied(error)) {
+    if (!getRejectionCode(error)) {
       throw error;
     }
     const plan = await planFromServerData(computePlan, key => fetchData(firestore, profile, key));
-    return plan.outcome === 'write' ? runPlanTransaction(firestore, computePlan) : plan;
+    return plan.outcome === 'write' ? runPlanTransaction(liteFirestore, computePlan) : plan;
   }
 }
 
 export async function commitPlan(
-  firestore: Firestore,
+  clients: FirebaseClients,
   profile: Profile,
   computePlan: PlanComputation,
 ): Promise<MutationPlan> {
   try {
-    return await commitOrReplan(firestore, profile, computePlan);
+    return await commitOrReplan(clients, profile, computePlan);
   } catch (error) {
     const code = getRejectionCode(error);
     if (!code) {

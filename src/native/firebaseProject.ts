@@ -2,6 +2,7 @@ import { FIREBASE_API_KEY, FIREBASE_APP_ID, FIREBASE_PROJECT_ID } from '@env';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import type { FirebaseClients } from '../api/firebaseBackend';
 import { authPersistence } from './authPersistence';
@@ -17,6 +18,7 @@ export function connectToFirebase(): FirebaseClients {
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
     firestore: getFirestore(app),
+    liteFirestore: getLiteFirestore(app),
     functions: getFunctions(app),
   };
 }

@@ -12,15 +12,19 @@ import {
   buildMoveVisit,
   buildRecordPayment,
   buildSkipVisit,
+  buildStartJob,
   buildUploadPhoto,
 } from '../../dev/data/mutationBuilders';
 import {
+  deleteDocument,
   findDocuments,
   readDocument,
   seedIsolatedScenario,
   updateDocument,
 } from '../../dev/server/emulatorAdmin';
 import { addCalendarDays, getToday } from '../../src/domain/dates';
+import { planJobMutation } from '../../src/domain/mutations/jobPlans';
+import { commitJobMutation } from '../../src/sync/sending/transactions';
 import {
   sendAction,
   startEmulatorPhone,
@@ -171,4 +175,36 @@ test('marks a message read', async () => {
   ]);
 
   expect(await readDocument(`messages/${message.id}`)).toMatchObject({ read: true });
+});
+
+test('starts a job that the office edits between the read and the commit', async () => {
+  const job = buildJob({ status: 'accepted' });
+  const phone = await startPhone('dispatched', { jobs: [job] });
+  const api = phone.services.backend.createAccountApi(phone.getState().profile);
+  let officeEdit;
+
+  await api.commitPlan(async read => {
+    const serverJob = await read({ collection: 'jobs', id: job.id });
+    officeEdit ??= updateDocument(`jobs/${job.id}`, { description: 'Bring a ladder' });
+    await officeEdit;
+    return planJobMutation(serverJob, buildStartJob(job));
+  });
+
+  expect(await readDocument(`jobs/${job.id}`)).toMatchObject({
+    status: 'in_progress',
+    description: 'Bring a ladder',
+  });
+});
+
+test('does not report a job as withdrawn when the account has lost all access', async () => {
+  const job = buildJob();
+  const phone = await startPhone('dispatched', { jobs: [job] });
+  const { profile } = phone.getState();
+  await deleteDocument(`profiles/${profile.id}`);
+
+  const api = phone.services.backend.createAccountApi(profile);
+
+  expect(await commitJobMutation(api, buildStartJob(job))).toMatchObject({
+    code: 'permission_denied',
+  });
 });

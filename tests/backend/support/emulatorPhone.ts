@@ -1,6 +1,5 @@
-import { deleteApp } from 'firebase/app';
+import { deleteApp, setLogLevel } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { TEST_PASSWORD } from '../../../dev/data/testAccounts';
 import { connectToEmulators } from '../../../dev/emulatorBackend';
