@@ -68,7 +68,8 @@ export function getSignOutText(losses: SignOutLosses): DialogText {
   if (totalCount === 0) {
     return {
       title: 'Sign out?',
-      message: 'Nothing is waiting to send. You’ll need signal to sign in again.',
+      message:
+        'Nothing is waiting to send. Your data will be removed from this phone, and you’ll need signal to sign in again.',
       cancelLabel,
       confirmLabel: 'Yes, sign out',
     };

@@ -64,6 +64,14 @@ describe('the week strip', () => {
     expect(getSelectedDay()).toHaveAccessibleName(/^Tuesday 12 January/);
   });
 
+  test('opens on the day that an empty Today points to', async () => {
+    await renderCalendar(undefined, { tab: 'Today' });
+
+    await pressButton('See Thursday');
+
+    expect(getSelectedDay()).toHaveAccessibleName(/^Thursday 14 January/);
+  });
+
   test('keeps its day while another tab is open', async () => {
     await renderCalendar('2027-01-14');
 

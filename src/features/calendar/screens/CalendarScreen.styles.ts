@@ -4,5 +4,4 @@ import { SIZES, SPACING } from '../../../theme';
 export const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of the undo bar.
   content: { paddingHorizontal: SPACING.page, paddingBottom: SIZES.button + 2 * SPACING.gap },
-  undoBar: { position: 'absolute', right: SPACING.page, bottom: SPACING.gap, left: SPACING.page },
 });

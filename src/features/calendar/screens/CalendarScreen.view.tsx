@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { View } from 'react-native';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
 import { CardSegment, Screen } from '../../../components/ui';
@@ -9,7 +8,7 @@ import type { Job } from '../../../domain/documents';
 import type { QueryStatus } from '../../../store/syncSelectors';
 import { formatDate } from '../../../utils/dateText';
 import { JobRow } from '../../jobs';
-import { VisitRow, VisitUndoBar, type VisitRowData } from '../../round';
+import { FloatingFooter, VisitRow, VisitUndoBar, type VisitRowData } from '../../round';
 import DayHeader from '../components/DayHeader';
 import EmptyDay from '../components/EmptyDay';
 import WeekCard from '../components/WeekCard';
@@ -102,9 +101,9 @@ export default function CalendarView({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
-      <View style={styles.undoBar}>
+      <FloatingFooter>
         <VisitUndoBar />
-      </View>
+      </FloatingFooter>
     </Screen>
   );
 }

@@ -195,6 +195,16 @@ describe('an opened message', () => {
     expect(screen.getByText('Stop 2 of 2')).toBeOnTheScreen();
   });
 
+  test('opens the customer’s visit when Run mode is already open at another', async () => {
+    await renderMessages({
+      routes: [{ name: 'RunMode' }, { name: 'MessageDetail', params: { messageId: message.id } }],
+    });
+
+    await pressButton(/Go to their stop/);
+
+    expect(screen.getByText('Stop 2 of 2')).toBeOnTheScreen();
+  });
+
   test('says when the office deletes it', async () => {
     const phone = await openMessage();
 

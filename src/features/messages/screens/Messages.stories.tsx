@@ -3,6 +3,10 @@ import { buildRoundScenario } from '../../../../dev/data/roundScenario';
 import { pickCyclic } from '../../../../dev/data/sampleValues';
 import { defineAppStory } from '../../../../dev/harness/defineAppStory';
 import { FAILING_LISTENERS, STALLED_LISTENERS } from '../../../../dev/harness/serviceOverrides';
+import { Screen, Stack } from '../../../components/ui';
+import { SPACING } from '../../../theme';
+import OlderMessagesStatus from '../components/OlderMessagesStatus';
+import { styles } from './MessagesScreen.styles';
 
 export default { title: 'Messages/List' };
 
@@ -20,6 +24,19 @@ export const FirstLoad = defineAppStory({ ...options, overrideServices: STALLED_
 export const NotDownloaded = defineAppStory({ ...options, network: 'neverConnected' });
 
 export const LoadError = defineAppStory({ ...options, overrideServices: FAILING_LISTENERS });
+
+export const OlderMessageStates = defineAppStory({
+  scenario,
+  content: (
+    <Screen>
+      <Stack gap={SPACING.page} style={styles.content}>
+        {(['loading', 'unavailable', 'failed'] as const).map(status => (
+          <OlderMessagesStatus key={status} status={status} onRetry={() => {}} />
+        ))}
+      </Stack>
+    </Screen>
+  ),
+});
 
 const longNameCustomer = buildCustomer({
   name: 'Dr Wilhelmina Featherstonehaugh-Cholmondeley',
