@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { SPACING } from '../../theme';
 import Button from './Button';
 import Dialog from './Dialog';
@@ -16,6 +16,8 @@ interface DestructiveDialogProps {
   isConfirming?: boolean;
   onCancel: () => void;
   onConfirm: () => unknown;
+  /** Details, shown between the message and the buttons. */
+  children?: ReactNode;
 }
 
 /** Confirms an action that loses data. The safe choice is the filled button. */
@@ -27,6 +29,7 @@ export default function DestructiveDialog({
   isConfirming = false,
   onCancel,
   onConfirm,
+  children,
 }: DestructiveDialogProps): ReactElement {
   function handleClose(): void {
     if (!isConfirming) {
@@ -47,6 +50,7 @@ export default function DestructiveDialog({
           {message}
         </Text>
       </Stack>
+      {children}
       <Stack gap={SPACING.controlGap}>
         <Button label={cancelLabel} isDisabled={isConfirming} onPress={onCancel} />
         <Button

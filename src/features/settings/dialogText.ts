@@ -29,26 +29,23 @@ function describeDiscardedData({ entry, deletedPhotoCount }: DiscardEffects): st
   }
 }
 
-function describeUnblockedEntries(entries: OutboxEntry[], formatMoney: MoneyFormatter): string {
-  const lines = [
-    `${formatCount(entries.length, 'update')} waiting behind it will be sent:`,
-    ...entries.slice(0, MAX_NAMED_ENTRY_COUNT).map(entry => getEntryTitle(entry, formatMoney)),
-  ];
+export function describeUnblockedEntries(
+  entries: OutboxEntry[],
+  formatMoney: MoneyFormatter,
+): { title: string; message: string } {
+  const lines = entries
+    .slice(0, MAX_NAMED_ENTRY_COUNT)
+    .map(entry => getEntryTitle(entry, formatMoney));
   if (entries.length > MAX_NAMED_ENTRY_COUNT) {
     lines.push(`and ${entries.length - MAX_NAMED_ENTRY_COUNT} more`);
   }
-  return lines.join('\n');
+  return { title: `${entries.length} waiting behind it will send`, message: lines.join('\n') };
 }
 
 export function getDiscardText(effects: DiscardEffects, formatMoney: MoneyFormatter): DialogText {
-  const entryTitle = getEntryTitle(effects.entry, formatMoney);
-  const paragraphs = [`${entryTitle}\n${describeDiscardedData(effects)}`];
-  if (effects.unblockedEntries.length > 0) {
-    paragraphs.push(describeUnblockedEntries(effects.unblockedEntries, formatMoney));
-  }
   return {
     title: 'Discard this update?',
-    message: paragraphs.join('\n\n'),
+    message: `${getEntryTitle(effects.entry, formatMoney)}\n${describeDiscardedData(effects)}`,
     cancelLabel: 'Keep it',
     confirmLabel: 'Discard it',
   };

@@ -22,7 +22,7 @@ function describeAction({ kind, payload }: OutboxItem, formatMoney: MoneyFormatt
     case 'skipVisit':
       return 'Skipped';
     case 'moveVisit':
-      return `Moved to ${formatDate(payload.date, 'EEE d MMM')}`;
+      return `Move to ${formatDate(payload.date, 'EEE d MMM')}`;
     case 'completeVisit':
       return payload.price_pence === null ? 'Done' : `Done for ${formatMoney(payload.price_pence)}`;
     case 'recordPayment':

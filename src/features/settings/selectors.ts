@@ -45,6 +45,7 @@ export const selectOutboxEntries = createSelector(
 );
 
 export interface SyncSummary {
+  /** Pending, failed and unreadable. */
   itemCount: number;
   unreadableCount: number;
   /** Submitted photos that stay on the phone because the build has no MediaStore. */
@@ -60,7 +61,7 @@ function selectRetainedPhotoCount({ outbox, canUploadPhotos }: AccountState): nu
 
 export function selectSyncSummary(state: AccountState): SyncSummary {
   return {
-    itemCount: selectUnacknowledgedItems(state).length,
+    itemCount: selectUnacknowledgedItems(state).length + state.unreadableRecordCount,
     unreadableCount: state.unreadableRecordCount,
     retainedPhotoCount: selectRetainedPhotoCount(state),
     isOnline: selectIsOnline(state),

@@ -136,6 +136,17 @@ describe('a rejected payment', () => {
     expect(phone.getState().outbox).toHaveLength(1);
   });
 
+  test('names the items behind it before it is discarded', async () => {
+    const phone = await renderRejectedPayment(0);
+    await runAndSettle(() => phone.enqueueAction([buildCompleteVisit(visit)]));
+
+    await pressButton('Discard');
+
+    expect(screen.getByLabelText('Discard this update?')).toHaveTextContent(
+      /Done · 3 Lidgett Park Road/,
+    );
+  });
+
   test('releases the items behind it when discarded', async () => {
     const phone = await renderRejectedPayment(0);
     await runAndSettle(() => phone.enqueueAction([buildCompleteVisit(visit)]));

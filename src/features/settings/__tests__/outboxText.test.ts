@@ -20,7 +20,7 @@ test.each([
   ['Job completed · Joan Hartley', buildCompleteJob(job)],
   ['Photo · Joan Hartley', buildUploadPhoto(job)],
   ['Skipped · 3 Lidgett Park Road', buildSkipVisit(visit)],
-  ['Moved to Wed 13 Jan · 3 Lidgett Park Road', buildMoveVisit(visit)],
+  ['Move to Wed 13 Jan · 3 Lidgett Park Road', buildMoveVisit(visit)],
   ['Done · 3 Lidgett Park Road', buildCompleteVisit(visit)],
   ['Done for £12.50 · 3 Lidgett Park Road', buildCompleteVisit(visit, { price_pence: 1250 })],
   ['£20 cash · Joan Hartley', buildRecordPayment(customer)],

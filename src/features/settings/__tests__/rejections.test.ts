@@ -12,7 +12,7 @@ import {
   startRoundPhone,
   visit,
 } from '../../../sync/__tests__/fixtures';
-import { getDiscardText } from '../dialogText';
+import { describeUnblockedEntries, getDiscardText } from '../dialogText';
 import { describeNewRejections, describeRejection, getRecordablePence } from '../rejections';
 import { selectDiscardEffects, selectOutboxEntries } from '../selectors';
 import { formatPounds, rejectJobCompletion, rejectPayment } from './fixtures';
@@ -23,9 +23,12 @@ function getFirstEntry(phone) {
   return selectOutboxEntries(phone.getState())[0];
 }
 
+function getDiscardEffects(phone) {
+  return selectDiscardEffects(phone.getState(), getFirstEntry(phone).item.id);
+}
+
 function getDiscardMessage(phone) {
-  const effects = selectDiscardEffects(phone.getState(), getFirstEntry(phone).item.id);
-  return getDiscardText(effects, formatPounds).message;
+  return getDiscardText(getDiscardEffects(phone), formatPounds).message;
 }
 
 describe('a £20 payment rejected as more than owed', () => {
@@ -123,8 +126,8 @@ describe('discarding', () => {
       [100, 200, 300, 400].map(amount_pence => buildRecordPayment(customer, { amount_pence })),
     );
 
-    expect(getDiscardMessage(phone).split('\n').slice(-5)).toEqual([
-      '4 updates waiting behind it will be sent:',
+    const { unblockedEntries } = getDiscardEffects(phone);
+    expect(describeUnblockedEntries(unblockedEntries, formatPounds).message.split('\n')).toEqual([
       '£1 cash · Joan Hartley',
       '£2 cash · Joan Hartley',
       '£3 cash · Joan Hartley',
@@ -139,7 +142,14 @@ describe('discarding', () => {
     expect(getDiscardMessage(phone)).toContain('Discarding doesn’t refund their card.');
   });
 
-  test('a job completion lists its photos as deleted, not as blocked', async () => {
+  test('a job completion releases none of its photos', async () => {
+    const phone = await startDispatchedPhone();
+    await rejectJobCompletion(phone);
+
+    expect(getDiscardEffects(phone).unblockedEntries).toEqual([]);
+  });
+
+  test('a job completion counts the photos that it deletes', async () => {
     const phone = await startDispatchedPhone();
     await rejectJobCompletion(phone);
 

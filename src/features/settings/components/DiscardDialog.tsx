@@ -1,9 +1,10 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { DestructiveDialog } from '../../../components/ui';
+import { DestructiveDialog, Notice } from '../../../components/ui';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useSyncEngine } from '../../../sync/contexts';
 import { showSaveError } from '../../../utils/toast';
-import { getDiscardText } from '../dialogText';
+import { describeUnblockedEntries, getDiscardText } from '../dialogText';
 import type { DiscardEffects } from '../selectors';
 
 interface DiscardDialogProps {
@@ -25,6 +26,14 @@ export default function DiscardDialog({ effects, onClose }: DiscardDialogProps):
       {...getDiscardText(effects, formatMoney)}
       onCancel={onClose}
       onConfirm={handleConfirm}
-    />
+    >
+      {effects.unblockedEntries.length > 0 && (
+        <Notice
+          variant="neutral"
+          icon={Clock}
+          {...describeUnblockedEntries(effects.unblockedEntries, formatMoney)}
+        />
+      )}
+    </DestructiveDialog>
   );
 }
