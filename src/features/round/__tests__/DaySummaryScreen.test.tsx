@@ -54,6 +54,14 @@ test('opens a skipped visit in Run mode', async () => {
   expect(getHeading('2 Mill Lane')).toBeOnTheScreen();
 });
 
+test('is shown again once a skipped visit that it opened is done', async () => {
+  await renderSummary([{ status: 'done' }, { status: 'skipped' }]);
+
+  await pressButtons(/Customer 2/, 'Done');
+
+  expect(screen.getByLabelText('2 done')).toBeOnTheScreen();
+});
+
 test('returns to the last visit when its action is undone', async () => {
   await renderRunMode([{ status: 'done' }, {}]);
 

@@ -109,6 +109,14 @@ test('Undo is no longer offered after the undo window', async () => {
   expect(queryButton('Undo')).toBeNull();
 });
 
+test('Undo of an action on another day’s visit leaves the card where it is', async () => {
+  await renderDay([{}, { date: '2027-01-11' }]);
+
+  await pressButtons('Do it today', 'Start day', 'Undo');
+
+  expect(getHeading('1 Mill Lane')).toBeOnTheScreen();
+});
+
 test('the live summary gives the counts and the money', async () => {
   await renderRunMode([{ status: 'skipped' }, { status: 'moved' }, {}, { price_pence: 1400 }, {}]);
 

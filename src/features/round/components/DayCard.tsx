@@ -1,19 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ButtonRow, Card, Stack, Text } from '../../../components/ui';
+import { Button, ButtonRow, Card, Stack, Text } from '../../../components/ui';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { SPACING } from '../../../theme';
 import { formatCount, joinDetails } from '../../../utils/text';
 import type { RoundTodayData } from '../selectors';
 import DayProgressBar from './DayProgressBar';
+import OpenDayButton from './OpenDayButton';
 
 interface DayCardProps {
   day: RoundTodayData;
-  /** The card's buttons. */
-  children: ReactNode;
+  onMoveRemaining: () => void;
+  onOpenDay: () => void;
 }
 
-export default function DayCard({ day, children }: DayCardProps): ReactElement {
+export default function DayCard({ day, onMoveRemaining, onOpenDay }: DayCardProps): ReactElement {
   const formatMoney = useMoneyFormatter();
   const { rows, roundNames, totals, progress } = day;
   const { counts, donePence } = progress;
@@ -46,11 +47,28 @@ export default function DayCard({ day, children }: DayCardProps): ReactElement {
         </Stack>
       </Stack>
       <DayProgressBar rows={rows} progress={progress} variant="inverse" />
-      <ButtonRow>{children}</ButtonRow>
+      <ButtonRow>
+        {!isFinished && (
+          <Button
+            label="Move remaining"
+            variant="inverseTinted"
+            onPress={onMoveRemaining}
+            style={styles.button}
+          />
+        )}
+        <OpenDayButton
+          day={day}
+          variant="inverseFilled"
+          onPress={onOpenDay}
+          style={styles.button}
+        />
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 14 },
+  // Keeps both buttons in one row on a 360-point screen.
+  button: { paddingHorizontal: SPACING.controlGap },
 });

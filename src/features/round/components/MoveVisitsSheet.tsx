@@ -30,7 +30,10 @@ function MoveVisitsForm({ visits, onClose }: MoveVisitsFormProps): ReactElement 
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const dates = [...new Set([...suggestedDates, selectedDate])].sort();
+  // A picked date replaces the last suggestion, so that the sheet keeps its height.
+  const dates = suggestedDates.includes(selectedDate)
+    ? suggestedDates
+    : [...suggestedDates.slice(0, -1), selectedDate].sort();
   const error = getMoveDateError(visits, selectedDate, today);
 
   function handlePickDate(date: CalendarDate): void {

@@ -80,7 +80,7 @@ function VisitRow({
         <View style={[styles.connector, isLastInGroup && styles.hidden]} />
       </Stack>
       <View style={styles.body}>
-        <Stack direction="row" align="flex-start" gap={SPACING.controlGap}>
+        <Stack direction="row" align="flex-start" isWrapping style={styles.firstLine}>
           <Text variant="rowTitle" color={titleColor} style={styles.address}>
             {address}
           </Text>
@@ -140,7 +140,8 @@ const useStyles = createThemedStyles(colors => ({
   connector: { flex: 1, width: 2, backgroundColor: colors.outlineVariant },
   hidden: { opacity: 0 },
   body: { flex: 1, gap: 1, paddingVertical: 11 },
-  address: { flex: 1 },
+  firstLine: { columnGap: SPACING.controlGap },
+  address: { flex: 1, minWidth: '55%' },
   secondLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,7 @@ import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import type { Visit } from '../../../domain/documents';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useAccountState } from '../../../store/accountStore';
+import { isVisitUncharged } from '../../../store/visitSelectors';
 import { useSyncEngine } from '../../../sync/contexts';
 import { TakePaymentSheet } from '../../payments';
 import MoveVisitsSheet from '../components/MoveVisitsSheet';
@@ -27,14 +28,15 @@ export default function DaySummaryScreen({
       if (visit.status === 'done') {
         setSheet({ kind: 'payment', visit });
       } else {
-        navigation.replace('RunMode', { visitId: visit.id });
+        navigation.navigate('RunMode', { visitId: visit.id });
       }
     },
     [navigation],
   );
 
   function handleUndo(visitId: string): void {
-    if (store.getState().documents.visits.get(visitId)?.status === 'scheduled') {
+    const visit = store.getState().documents.visits.get(visitId);
+    if (visit?.date === date && isVisitUncharged(visit)) {
       navigation.replace('RunMode', { visitId });
     }
   }

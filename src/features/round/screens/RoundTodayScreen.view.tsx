@@ -8,7 +8,7 @@ import {
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { Button, Screen, Stack } from '../../../components/ui';
+import { Screen, Stack } from '../../../components/ui';
 import type { CalendarDate } from '../../../domain/dates';
 import { SIZES } from '../../../theme';
 import { formatLongDate } from '../../../utils/dateText';
@@ -75,12 +75,7 @@ export default function RoundTodayView({
     }
     return (
       <View onLayout={handleDayCardLayout}>
-        <DayCard day={day}>
-          {day.progress.counts.scheduled > 0 && (
-            <Button label="Move remaining" variant="inverseTinted" onPress={onMoveRemaining} />
-          )}
-          <OpenDayButton day={day} onPress={onOpenDay} />
-        </DayCard>
+        <DayCard day={day} onMoveRemaining={onMoveRemaining} onOpenDay={onOpenDay} />
       </View>
     );
   }
@@ -116,7 +111,12 @@ export default function RoundTodayView({
         <FloatingFooter>
           <VisitUndoBar onUndo={onUndo} />
           {isDayCardScrolledAway && rows.length > 0 && (
-            <OpenDayButton day={day} isFloating onPress={onOpenDay} />
+            <OpenDayButton
+              day={day}
+              size="large"
+              onPress={onOpenDay}
+              style={styles.floatingButton}
+            />
           )}
         </FloatingFooter>
       </Stack>

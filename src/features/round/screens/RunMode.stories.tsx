@@ -20,6 +20,9 @@ import { selectRunMode } from '../selectors';
 
 export default { title: 'Round/Run mode' };
 
+/** Run mode must be showing a visit before the office removes it. */
+const REMOVAL_DELAY_MS = 300;
+
 const scenario = buildRoundScenario();
 const fourthVisit = pickCyclic(scenario.visits, 3);
 const closeThreeVisits = applyVisitActions(['cash', 'done', 'skip']);
@@ -100,6 +103,12 @@ export const ZeroPrice = defineRunStory(1, { scenario: buildLongTextScenario() }
 export const SixtyVisits = defineRunStory(22, {
   scenario: buildSixtyVisitScenario(),
   preparePhone: applyVisitActions(repeatActions(['cash', 'done', 'cash', 'skip', 'move'], 22)),
+});
+
+export const VisitRemoved = defineRunStory(3, {
+  preparePhone(phone) {
+    setTimeout(() => phone.server.deleteDocument('visits', fourthVisit.id), REMOVAL_DELAY_MS);
+  },
 });
 
 export const EmptyDay = defineRunStory(0, { scenario: buildDayScenario(0) });

@@ -23,23 +23,35 @@ export default function RunModeScreen({
 
   useEffect(() => {
     if (isFinished && !overlay) {
-      navigation.replace('DaySummary');
+      navigation.popTo('DaySummary');
     }
   }, [isFinished, overlay, navigation]);
 
   useCloseAtMidnight(date, overlay !== null && overlay.kind !== 'visitList');
 
+  // Undo can name a visit of another day, such as an overdue one that was moved to today.
   const handleJumpToVisit = useCallback(
-    (id: string) => dispatch({ type: 'jumpToVisit', visitId: id }),
-    [dispatch],
+    (id: string) => {
+      if (engine.store.getState().documents.visits.get(id)?.date === date) {
+        dispatch({ type: 'jumpToVisit', visitId: id });
+      }
+    },
+    [engine, date, dispatch],
   );
+
+  // A screen above this one can return to it with a visit to show.
+  useEffect(() => {
+    if (route.params?.visitId) {
+      handleJumpToVisit(route.params.visitId);
+    }
+  }, [route.params, handleJumpToVisit]);
 
   function handleContinue(): void {
     const resumeVisitId = selectResumeVisitId(engine.store.getState(), date);
     if (resumeVisitId) {
       handleJumpToVisit(resumeVisitId);
     } else {
-      navigation.replace('DaySummary');
+      navigation.popTo('DaySummary');
     }
   }
 
