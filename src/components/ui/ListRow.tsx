@@ -22,11 +22,13 @@ export default function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text variant="rowTitle">{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="rowTitle">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
 
@@ -48,6 +50,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.page,
     paddingVertical: 11,
   },
-  text: { flex: 1, gap: 2 },
-  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '45%' },
+  // A wide trailing part, as with large text, drops below the text instead of squeezing it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.gap,
+  },
+  text: { flexGrow: 1, flexBasis: '53%', gap: 2 },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
 });
