@@ -1,10 +1,11 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADII, SPACING, TRANSITION_MS } from '../../theme';
 import IconButton from './IconButton';
+import SheetBody from './SheetBody';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 import Stack from './Stack';
 import Text from './Text';
@@ -65,33 +66,25 @@ export default function Sheet({ title, subtitle, onClose, children }: SheetProps
       topInset={insets.top + SPACING.controlGap}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.page) }]}
-        >
-          <Stack direction="row" align="flex-start" gap={SPACING.gap}>
-            <Stack gap={2} isFlexible style={styles.titles}>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-            </Stack>
-            <IconButton
-              icon={X}
-              label="Close"
-              variant="neutral"
-              shape="circle"
-              onPress={onClose}
-              style={styles.closeButton}
-            />
+      <SheetBody label={title} onClose={onClose}>
+        <Stack direction="row" align="flex-start" gap={SPACING.gap}>
+          <Stack gap={2} isFlexible style={styles.titles}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           </Stack>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
+          <IconButton
+            icon={X}
+            label="Close"
+            variant="neutral"
+            shape="circle"
+            onPress={onClose}
+            style={styles.closeButton}
+          />
+        </Stack>
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </SheetBody>
     </BottomSheetModal>
   );
 }
@@ -102,7 +95,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.gap, paddingHorizontal: SPACING.page },
   titles: { alignSelf: 'center' },
   // The border draws a smaller circle inside the full touch target.
   closeButton: { marginRight: -5, borderWidth: 5, borderColor: colors.surface },

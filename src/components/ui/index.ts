@@ -20,6 +20,7 @@ export { default as Screen } from './Screen';
 export { default as SectionHeader } from './SectionHeader';
 export { default as SegmentedBar, type BarSegment } from './SegmentedBar';
 export { default as Sheet } from './Sheet';
+export { default as SheetFooter } from './SheetFooter';
 export { default as Skeleton } from './Skeleton';
 export { default as Stack } from './Stack';
 export { default as Text } from './Text';
