@@ -15,8 +15,7 @@ export function getChargeErrorText(result: CardChargeResult): ChargeErrorText | 
     case 'unreachable':
       return {
         title: NOT_CHARGED,
-        message:
-          'The signal is too weak to check what’s owed. Try again, or record cash or transfer.',
+        message: 'The signal is too weak. Try again, or record cash or transfer.',
       };
     case 'blocked':
       return {

@@ -16,17 +16,18 @@ interface LineItemProps {
 }
 
 function LineItem({ title, subtitle, amountPence }: LineItemProps): ReactElement {
+  const styles = useStyles();
   const formatMoney = useMoneyFormatter();
   return (
-    <>
-      <Stack isFlexible>
+    <Stack direction="row" isFlexible isWrapping style={styles.lineItem}>
+      <Stack style={styles.description}>
         <Text>{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </Stack>
       <Text variant="bodyStrong" isTabular>
         {formatMoney(amountPence)}
       </Text>
-    </>
+    </Stack>
   );
 }
 
@@ -99,6 +100,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.page,
     paddingVertical: 11,
   },
+  lineItem: { columnGap: SPACING.gap },
+  description: { flexGrow: 1, flexBasis: '50%' },
   divided: { borderTopWidth: 1, borderColor: colors.outlineVariant },
   switchSpacer: { width: SWITCH_WIDTH },
 }));

@@ -24,12 +24,15 @@ interface AmountFieldProps extends Pick<
   label: string;
   /** The text as typed. parseAmount reads it. */
   value: string;
+  /** Shown below the field while there is no error. */
+  hint?: string | null;
   error?: string | null;
   onChangeText: (text: string) => void;
 }
 
 export default function AmountField({
   label,
+  hint,
   error,
   autoFocus,
   ...inputProps
@@ -84,6 +87,7 @@ export default function AmountField({
         <Icon icon={Pencil} color={isFocused ? 'primaryText' : 'onSurfaceVariant'} />
       </Pressable>
       {error ? <FieldError message={error} /> : null}
+      {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </Stack>
   );
 }

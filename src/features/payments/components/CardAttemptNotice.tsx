@@ -6,7 +6,6 @@ import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useAccountState } from '../../../store/accountStore';
 import { createThemedStyles, RADII, SPACING } from '../../../theme';
 import { getCustomerName } from '../../../utils/customers';
-import { joinDetails } from '../../../utils/text';
 import { showToast } from '../../../utils/toast';
 import { useUnresolvedCharges, type UnresolvedCharge } from '../hooks/useUnresolvedCharges';
 import CustomerSheet from './CustomerSheet';
@@ -24,6 +23,7 @@ function ChargeBanner({
   const styles = useStyles();
   const amount = useMoneyFormatter()(attempt.amount_pence);
   const customer = useAccountState(state => state.documents.customers.get(attempt.customer_id));
+  const name = getCustomerName(customer);
   return (
     <Touchable onPress={onPress} style={styles.banner}>
       <Icon icon={CreditCard} color="warning" />
@@ -32,10 +32,7 @@ function ChargeBanner({
           {`${providerRef ? 'Save' : 'Check'} the ${amount} card payment`}
         </Text>
         <Text variant="callout" color="warning">
-          {joinDetails([
-            getCustomerName(customer),
-            providerRef ? `Charged, reference ${providerRef}` : 'It may have gone through',
-          ])}
+          {providerRef ? `${name} has paid. Ref ${providerRef}` : `${name} may have paid.`}
         </Text>
       </Stack>
       <Icon icon={ChevronRight} color="warning" />

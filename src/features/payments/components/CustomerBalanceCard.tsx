@@ -29,8 +29,8 @@ export default function CustomerBalanceCard({
   return (
     <Card>
       <Stack>
-        <Stack direction="row" align="flex-start" gap={SPACING.gap}>
-          <Text variant="secondary" style={styles.flexible}>
+        <Stack direction="row" align="flex-start" gap={SPACING.controlGap} isWrapping>
+          <Text variant="secondary" style={styles.address}>
             {getShortAddress(customer, 2)}
           </Text>
           {hasBalance ? (
@@ -52,7 +52,7 @@ export default function CustomerBalanceCard({
             onPress={() =>
               openSms(phone, hasBalance ? buildReminderText(balance, profile, today) : undefined)
             }
-            style={styles.flexible}
+            style={styles.textButton}
           />
           <IconButton
             icon={Phone}
@@ -70,5 +70,6 @@ export default function CustomerBalanceCard({
 }
 
 const styles = StyleSheet.create({
-  flexible: { flex: 1 },
+  address: { flexGrow: 1, flexBasis: '62%' },
+  textButton: { flex: 1 },
 });

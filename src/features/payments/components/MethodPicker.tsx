@@ -34,7 +34,7 @@ export default function MethodPicker({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onSelect(method)}
-            style={[styles.option, isDisabled && styles.disabled, isSelected && styles.selected]}
+            style={[styles.option, isSelected ? styles.selected : isDisabled && styles.disabled]}
           >
             <Icon icon={icon} size={24} color={color} />
             <Text variant="bodyStrong" color={color}>

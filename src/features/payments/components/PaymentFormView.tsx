@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
-import { Button, Icon, Notice, Stack, Text } from '../../../components/ui';
+import { Button, Icon, Notice, SheetFooter, Stack, Text } from '../../../components/ui';
 import type { PaymentMethod } from '../../../domain/documents';
 import { useMoneyFormatter, type MoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useServices } from '../../../services/ServicesContext';
@@ -34,6 +34,7 @@ export default function PaymentFormView({ form }: { form: PaymentFormState }): R
   const methods: PaymentMethod[] = paymentGateway
     ? ['cash', 'transfer', 'card']
     : ['cash', 'transfer'];
+  const remainingPence = form.amountPence === null ? 0 : form.duePence - form.amountPence;
   const chargeError = form.chargeError && <Notice variant="danger" {...form.chargeError} />;
 
   function isMethodUnavailable(method: PaymentMethod): boolean {
@@ -58,6 +59,7 @@ export default function PaymentFormView({ form }: { form: PaymentFormState }): R
       <AmountField
         label="Amount"
         value={form.amountText}
+        hint={remainingPence > 0 ? `${formatMoney(remainingPence)} will still be owed.` : null}
         error={form.amountError}
         readOnly={form.isSubmitting}
         onChangeText={form.changeAmount}
@@ -82,14 +84,16 @@ export default function PaymentFormView({ form }: { form: PaymentFormState }): R
           </Stack>
         </Stack>
       )}
-      {chargeError}
-      <Button
-        label={getSubmitLabel(form, formatMoney)}
-        size="large"
-        isDisabled={form.duePence === 0 || isMethodUnavailable(form.method)}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        {chargeError}
+        <Button
+          label={getSubmitLabel(form, formatMoney)}
+          size="large"
+          isDisabled={form.duePence === 0 || isMethodUnavailable(form.method)}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </>
   );
 }

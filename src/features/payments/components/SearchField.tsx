@@ -5,6 +5,9 @@ import { Icon, IconButton, TextField } from '../../../components/ui';
 
 const LABEL = 'Search name or street';
 
+/** The placeholder cannot wrap. */
+const MAX_FONT_SCALE = 1.5;
+
 interface SearchFieldProps {
   query: string;
   onChange: (query: string) => void;
@@ -20,6 +23,7 @@ export default function SearchField({ query, onChange }: SearchFieldProps): Reac
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       returnKeyType="search"
       leading={<Icon icon={Search} color="onSurfaceVariant" />}
       trailing={
