@@ -2,7 +2,14 @@ import { expect, test, type Page } from '@playwright/test';
 import { buildCharge, buildChargedCustomer } from '../../dev/data/balanceBuilders';
 import { buildProfile, buildVisit } from '../../dev/data/builders';
 import { findDocuments, readDocument } from '../../dev/server/emulatorAdmin';
-import { getButton, getVisibleText, restartApp, setOffline, signInToScenario } from './support';
+import {
+  getButton,
+  getVisibleText,
+  openTab,
+  restartApp,
+  setOffline,
+  signInToScenario,
+} from './support';
 
 /** Signs in with one done, unpaid visit, and opens its customer from the Owed list. */
 async function openPaymentHistory(page: Page, pricePence: number) {
@@ -15,7 +22,7 @@ async function openPaymentHistory(page: Page, pricePence: number) {
     customers: [customer],
     visits: [{ ...visit, customer_id: customer.id }],
   });
-  await page.getByRole('tab', { name: 'Owed' }).click();
+  await openTab(page, 'Owed');
   await getButton(page, /^Sofia Rossi/).click();
   return customer.id;
 }
@@ -104,7 +111,7 @@ test('a card charge interrupted by a restart can be checked and recorded', async
   await startCardCharge(page);
 
   await restartApp(page);
-  await page.getByRole('tab', { name: 'Owed' }).click();
+  await openTab(page, 'Owed');
   await getButton(page, /^Check the £20 card payment/).click();
   await getButton(page, 'Yes, record £20').click();
 
