@@ -5,6 +5,7 @@ import type { FakePhone } from './FakePhone';
 
 function AppStory({ options }: { options: FakeAppOptions }): ReactElement | null {
   const [phone, setPhone] = useState<FakePhone | null>(null);
+  const [isOverlayMounted, setIsOverlayMounted] = useState(false);
 
   useEffect(() => {
     const startup = startAppPhone(options);
@@ -14,10 +15,18 @@ function AppStory({ options }: { options: FakeAppOptions }): ReactElement | null
     };
   }, [options]);
 
+  // A bottom sheet that opens before its provider is measured gets a NaN height and cannot scroll.
+  useEffect(() => {
+    if (phone) {
+      requestAnimationFrame(() => requestAnimationFrame(() => setIsOverlayMounted(true)));
+    }
+  }, [phone]);
+
+  const overlay = isOverlayMounted ? options.overlay : null;
   return (
     phone && (
       <View testID="story" style={styles.story}>
-        <FakeApp phone={phone} options={options} />
+        <FakeApp phone={phone} options={{ ...options, overlay }} />
       </View>
     )
   );
