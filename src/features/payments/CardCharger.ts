@@ -3,16 +3,17 @@ import type { DocumentKey } from '../../domain/documentKeys';
 import type { CardAttempt } from '../../domain/localRecords';
 import type { ChargeResult, PaymentGateway } from '../../services/vendors';
 import type { SyncEngine } from '../../sync/SyncEngine';
-import {
-  buildPaymentAction,
-  describePaymentAction,
-  selectAmountDue,
-  type RecordedPayment,
-} from './amountDue';
+import { buildPaymentAction, selectAmountDue } from './amountDue';
+
+export interface RecordedCharge {
+  outcome: 'recorded';
+  providerRef: string | null;
+  /** The balance has dropped below the amount, so the server will reject the payment. */
+  isMoreThanOwed: boolean;
+}
 
 export type CardChargeResult =
-  /** `isMoreThanOwed` means that the balance dropped below the amount during the charge. */
-  | ({ outcome: 'recorded'; providerRef: string; isMoreThanOwed: boolean } & RecordedPayment)
+  | RecordedCharge
   | Exclude<ChargeResult, { outcome: 'approved' }>
   /** The gateway was not called. */
   | { outcome: 'blocked' | 'unreachable' | 'more_than_owed' | 'storage_failed' }
@@ -70,23 +71,22 @@ export class CardCharger {
   /** Replaces the attempt with its payment. Rejects when the payment cannot be stored. */
   async recordCharge(
     paymentId: string,
-    { customer_id, visit_id, amount_pence, started_at }: CardAttempt,
+    attempt: CardAttempt,
     providerRef: string | null,
-  ): Promise<RecordedPayment> {
+  ): Promise<RecordedCharge> {
+    const { started_at, ...paymentFields } = attempt;
+    const isMoreThanOwed = this.isMoreThanOwed(attempt);
     const mutations = buildPaymentAction(this.engine.store.getState(), {
+      ...paymentFields,
       payment_id: paymentId,
-      customer_id,
-      visit_id,
-      amount_pence,
       method: 'card',
       provider_ref: providerRef,
       taken_at: started_at,
     });
-    // The balance can drop during the charge. The server's rejection then shows the reference.
     await this.engine.actions.enqueueAction(mutations, { isForced: true });
     // An attempt whose payment is stored is ignored, and is deleted at the next start.
     await this.deleteAttempt(paymentId).catch(() => {});
-    return describePaymentAction(mutations);
+    return { outcome: 'recorded', providerRef, isMoreThanOwed };
   }
 
   deleteAttempt(paymentId: string): Promise<void> {
@@ -118,9 +118,7 @@ export class CardCharger {
       this.store.setState(({ approvedRefs }) => ({
         approvedRefs: new Map(approvedRefs).set(paymentId, providerRef),
       }));
-      const isMoreThanOwed = this.isMoreThanOwed(attempt);
-      const payment = await this.recordCharge(paymentId, attempt, providerRef);
-      return { outcome: 'recorded', providerRef, isMoreThanOwed, ...payment };
+      return await this.recordCharge(paymentId, attempt, providerRef);
     } catch {
       return { outcome: 'unresolved' };
     }

@@ -56,11 +56,3 @@ export function buildPaymentAction(
     ? [buildVisitCompletion(state, visit), payment]
     : [payment];
 }
-
-export interface RecordedPayment {
-  didCompleteVisit: boolean;
-}
-
-export function describePaymentAction(mutations: Mutation[]): RecordedPayment {
-  return { didCompleteVisit: mutations.some(({ kind }) => kind === 'completeVisit') };
-}

@@ -1,4 +1,5 @@
-import type { CardChargeResult } from './CardCharger';
+import type { ToastOptions } from '../../utils/toast';
+import type { CardChargeResult, RecordedCharge } from './CardCharger';
 
 export interface ChargeErrorText {
   title: string;
@@ -34,4 +35,19 @@ export function getChargeErrorText(result: CardChargeResult): ChargeErrorText | 
     case 'unresolved':
       return null;
   }
+}
+
+export function getRecordedChargeToast(
+  { providerRef, isMoreThanOwed }: RecordedCharge,
+  amount: string,
+): ToastOptions {
+  if (!isMoreThanOwed) {
+    return { variant: 'success', title: `${amount} paid by card` };
+  }
+  const reference = providerRef ? `Reference ${providerRef}. ` : '';
+  return {
+    variant: 'danger',
+    title: `${amount} was charged, but they now owe less`,
+    message: `${reference}See Settings for what to do.`,
+  };
 }

@@ -110,15 +110,14 @@ describe('a scheduled visit', () => {
       { kind: 'recordPayment', payload: { visit_id: null } },
     ]);
   });
+});
 
-  test('is reported as completed to onRecorded', async () => {
-    const onRecorded = jest.fn();
-    await renderSheet({ sheetProps: { onRecorded } });
+test('closes once the payment is stored', async () => {
+  await renderSheet();
 
-    await pressButton('Record £38 cash');
+  await pressButton('Record £38 cash');
 
-    expect(onRecorded.mock.calls).toEqual([[{ didCompleteVisit: true }]]);
-  });
+  expect(screen.queryByText('Take payment')).toBeNull();
 });
 
 test('does not complete a done visit again', async () => {

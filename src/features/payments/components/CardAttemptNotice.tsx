@@ -6,7 +6,6 @@ import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useAccountState } from '../../../store/accountStore';
 import { createThemedStyles, RADII, SPACING } from '../../../theme';
 import { getCustomerName } from '../../../utils/customers';
-import { showToast } from '../../../utils/toast';
 import { useUnresolvedCharges, type UnresolvedCharge } from '../hooks/useUnresolvedCharges';
 import CustomerSheet from './CustomerSheet';
 import ResolveChargeForm from './ResolveChargeForm';
@@ -49,11 +48,6 @@ export default function CardAttemptNotice(): ReactElement {
     setOpenCharge(null);
   }
 
-  function handleRecorded(): void {
-    handleClose();
-    showToast({ variant: 'success', title: 'Card payment recorded' });
-  }
-
   return (
     <>
       {charges.map(charge => (
@@ -71,7 +65,7 @@ export default function CardAttemptNotice(): ReactElement {
         >
           <ResolveChargeForm
             charge={openCharge}
-            onRecorded={handleRecorded}
+            onRecorded={handleClose}
             onDiscarded={handleClose}
           />
         </CustomerSheet>

@@ -6,14 +6,15 @@ import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useServices } from '../../../services/ServicesContext';
 import { useAccountState } from '../../../store/accountStore';
 import { formatRelativeDateTime } from '../../../utils/dateText';
-import { showSaveError } from '../../../utils/toast';
-import type { RecordedPayment } from '../amountDue';
+import { showSaveError, showToast } from '../../../utils/toast';
+import type { RecordedCharge } from '../CardCharger';
+import { getRecordedChargeToast } from '../chargeText';
 import { useCardCharger } from '../hooks/useCardCharger';
 import type { UnresolvedCharge } from '../hooks/useUnresolvedCharges';
 
 interface ResolveChargeFormProps {
   charge: UnresolvedCharge;
-  onRecorded: (payment: RecordedPayment) => void;
+  onRecorded: () => void;
   onDiscarded: () => void;
 }
 
@@ -37,11 +38,16 @@ export default function ResolveChargeForm({
     setStatus('editing');
   }
 
+  function handleRecorded(recordedCharge: RecordedCharge): void {
+    showToast(getRecordedChargeToast(recordedCharge, amount));
+    onRecorded();
+  }
+
   function handleRecord(): Promise<void> {
     setStatus('saving');
     return charger
       .recordCharge(paymentId, attempt, providerRef ?? (typedRef.trim() || null))
-      .then(onRecorded, handleSaveError);
+      .then(handleRecorded, handleSaveError);
   }
 
   function handleDiscard(): Promise<void> {

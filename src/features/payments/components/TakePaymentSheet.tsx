@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../../services/ServicesContext';
-import type { RecordedPayment } from '../amountDue';
 import { usePaymentForm, type PaymentFormOptions } from '../hooks/usePaymentForm';
 import { useUnresolvedCharges } from '../hooks/useUnresolvedCharges';
 import CustomerSheet from './CustomerSheet';
@@ -11,9 +10,8 @@ interface TakePaymentSheetProps {
   customerId: string;
   /** Null for a payment against the balance alone. */
   visitId: string | null;
-  /** Must unmount the sheet. Also called once a payment is stored, before onRecorded. */
+  /** Must unmount the sheet. Also called once a payment is stored. */
   onClose: () => void;
-  onRecorded?: (payment: RecordedPayment) => void;
 }
 
 function PaymentForm(options: PaymentFormOptions): ReactElement {
@@ -25,11 +23,10 @@ export default function TakePaymentSheet({
   customerId,
   visitId,
   onClose,
-  onRecorded,
 }: TakePaymentSheetProps): ReactElement {
   const { haptics } = useServices();
   const [closeController] = useState(() => new AbortController());
-  // Resolved before the form is shown, so that the customer cannot pay twice.
+  // The worker resolves it before the form is shown, so that the customer cannot pay twice.
   const unresolvedCharge = useUnresolvedCharges().find(
     ({ attempt }) => attempt.customer_id === customerId,
   );
@@ -45,11 +42,10 @@ export default function TakePaymentSheet({
     onClose();
   }
 
-  function handleRecorded(payment: RecordedPayment): void {
+  function handleRecorded(): void {
     haptics.playSuccess();
     if (!closeController.signal.aborted) {
       handleClose();
-      onRecorded?.(payment);
     }
   }
 

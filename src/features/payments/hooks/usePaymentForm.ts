@@ -6,7 +6,7 @@ import { formatAmountInput, parseAmount } from '../../../domain/money';
 import { useServices } from '../../../services/ServicesContext';
 import { useAccountState } from '../../../store/accountStore';
 import { getRejectionText } from '../../../utils/rejectionText';
-import { selectAmountDue, type AmountDue, type RecordedPayment } from '../amountDue';
+import { selectAmountDue, type AmountDue } from '../amountDue';
 import { getAmountErrorMessage } from '../amountText';
 import type { ChargeErrorText } from '../chargeText';
 import { useSubmitPayment } from './useSubmitPayment';
@@ -16,7 +16,7 @@ export interface PaymentFormOptions {
   visitId: string | null;
   /** Aborted when the worker closes the sheet. */
   closeSignal: AbortSignal;
-  onRecorded: (payment: RecordedPayment) => void;
+  onRecorded: () => void;
 }
 
 export interface PaymentFormState {
@@ -80,8 +80,8 @@ export function usePaymentForm({
       amount_pence: amount.amountPence,
       method,
     });
-    if (result.outcome === 'recorded') {
-      onRecorded({ didCompleteVisit: result.didCompleteVisit });
+    if (result.isRecorded) {
+      onRecorded();
       return;
     }
     if (result.error) {

@@ -7,16 +7,17 @@ import { useSyncEngine } from '../../../sync/contexts';
 import { useEnqueueAction } from '../../../sync/useEnqueueAction';
 import { generateId } from '../../../utils/ids';
 import { showToast } from '../../../utils/toast';
-import { buildPaymentAction, describePaymentAction, type RecordedPayment } from '../amountDue';
-import { getChargeErrorText, type ChargeErrorText } from '../chargeText';
+import { buildPaymentAction } from '../amountDue';
+import { getChargeErrorText, getRecordedChargeToast, type ChargeErrorText } from '../chargeText';
 import { useCardCharger } from './useCardCharger';
 
 type PaymentRequest = Pick<Payment, 'customer_id' | 'visit_id' | 'amount_pence' | 'method'>;
 
-type SubmitResult =
-  | ({ outcome: 'recorded' } & RecordedPayment)
-  /** `error` is null when the worker cancelled, or when the failure is already on screen. */
-  | { outcome: 'not_recorded'; error: ChargeErrorText | null };
+interface SubmitResult {
+  isRecorded: boolean;
+  /** Also null when the worker cancelled, or when the failure is already on screen. */
+  error: ChargeErrorText | null;
+}
 
 /** Every call uses one payment id, so a second tap cannot record a second payment. */
 export function useSubmitPayment(
@@ -32,9 +33,7 @@ export function useSubmitPayment(
   async function recordPayment(request: PaymentRequest): Promise<SubmitResult> {
     const fields = { ...request, payment_id: paymentId, provider_ref: null, taken_at: Date.now() };
     const mutations = buildPaymentAction(engine.store.getState(), fields);
-    return (await enqueueAction(mutations, { isUndoable: true }))
-      ? { outcome: 'recorded', ...describePaymentAction(mutations) }
-      : { outcome: 'not_recorded', error: null };
+    return { isRecorded: await enqueueAction(mutations, { isUndoable: true }), error: null };
   }
 
   async function chargeCard(
@@ -44,19 +43,10 @@ export function useSubmitPayment(
     const attempt = { customer_id, visit_id, amount_pence, started_at: Date.now() };
     const result = await charger.chargeCard({ paymentId, attempt, gateway, signal: closeSignal });
     if (result.outcome !== 'recorded') {
-      return { outcome: 'not_recorded', error: getChargeErrorText(result) };
+      return { isRecorded: false, error: getChargeErrorText(result) };
     }
-    const amount = formatMoney(amount_pence);
-    showToast(
-      result.isMoreThanOwed
-        ? {
-            variant: 'danger',
-            title: `${amount} was charged, but they now owe less`,
-            message: `Reference ${result.providerRef}. See Settings for what to do.`,
-          }
-        : { variant: 'success', title: `${amount} paid by card` },
-    );
-    return result;
+    showToast(getRecordedChargeToast(result, formatMoney(amount_pence)));
+    return { isRecorded: true, error: null };
   }
 
   return request =>
