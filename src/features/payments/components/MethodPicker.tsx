@@ -37,7 +37,7 @@ export default function MethodPicker({
             style={[styles.option, isSelected ? styles.selected : isDisabled && styles.disabled]}
           >
             <Icon icon={icon} size={24} color={color} />
-            <Text variant="bodyStrong" color={color}>
+            <Text variant="bodyStrong" color={color} align="center" style={styles.label}>
               {shortLabel}
             </Text>
           </Touchable>
@@ -54,13 +54,14 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    minWidth: '31%',
     minHeight: 78,
     padding: 7,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADII.control,
   },
+  // The options have equal widths until large text makes a label wider than this.
+  label: { minWidth: 72 },
   selected: {
     padding: 6,
     borderWidth: 2,

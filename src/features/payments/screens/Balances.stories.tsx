@@ -91,13 +91,11 @@ export const SixtyRows = defineAppStory({
   ...options,
   scenario: {
     profile: buildProfile(),
-    customers: scenario.customers
-      .slice(0, 60)
-      .map(({ name, address }, index) =>
-        buildChargedCustomer([buildCharge(1200 + index * 150, (index * 17) % 90)], {
-          name,
-          address,
-        }),
-      ),
+    customers: scenario.customers.slice(0, 60).map(({ name, address }, index) =>
+      buildChargedCustomer([buildCharge(1200 + index * 150, (index * 17) % 90)], {
+        name,
+        address,
+      }),
+    ),
   },
 });
