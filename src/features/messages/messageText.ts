@@ -8,7 +8,7 @@ export function formatDayHeading(date: CalendarDate, today: CalendarDate): strin
   return isSameYear ? formatRelativeDate(date, today) : formatDate(date, 'EEE d MMM yyyy');
 }
 
-/** A picture message reaches the dashboard with an empty body. */
+/** The body can be empty, as for a picture message. */
 export function getMessageText(message: Message): string {
   return message.body.trim() || '(No text)';
 }

@@ -47,7 +47,7 @@ export class PushRegistration {
 
   /**
    * Never rejects, because sign-out must work offline. The token then stays on the server until the
-   * account next signs in here. It discloses nothing: see PushMessage.
+   * account next signs out here online, which is why a PushMessage carries no customer data.
    */
   async deleteToken(): Promise<void> {
     const deletion = getInstallationId(this.storage).then(id => this.api.deletePushToken(id));

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sun from 'lucide-react-native/icons/sun';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconButton, Stack, Text, useAnnouncement } from '../../../components/ui';
 import { addCalendarDays, getWeekStart, type CalendarDate } from '../../../domain/dates';
@@ -32,9 +32,10 @@ export default function WeekCard({
   const missingText = status === 'loading' ? 'Loading…' : 'Not downloaded';
   useAnnouncement(weekRange);
 
-  function changeWeek(weekCount: number): void {
-    onSelectDate(addCalendarDays(selectedDate, weekCount * DAYS_PER_WEEK));
-  }
+  const changeWeek = useCallback(
+    (weekCount: number) => onSelectDate(addCalendarDays(selectedDate, weekCount * DAYS_PER_WEEK)),
+    [onSelectDate, selectedDate],
+  );
 
   return (
     <Card variant="flush" style={styles.card}>
