@@ -3,7 +3,7 @@ import { countDaysBetween, type CalendarDate } from '../../domain/dates';
 import type { Profile } from '../../domain/documents';
 import { formatMoney } from '../../domain/money';
 import { formatDate } from '../../utils/dateText';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinWithAnd } from '../../utils/text';
 import type { CustomerBalance } from './selectors';
 
 /** Above this a reminder gives a date range, to stay a short text. */
@@ -37,7 +37,7 @@ function describeChargeDates(dates: string[]): string {
   }
   return dates.length > MAX_LISTED_DATE_COUNT
     ? `your cleans from ${dates[0]} to ${dates.at(-1)}`
-    : `your cleans on ${dates.slice(0, -1).join(', ')} and ${dates.at(-1)}`;
+    : `your cleans on ${joinWithAnd(dates)}`;
 }
 
 function describeBalance({ undatedPence, charges }: BalanceBreakdown, today: CalendarDate): string {
