@@ -165,6 +165,15 @@ describe('a double tap', () => {
     expect(screen.getByText(/^0 done/)).toBeOnTheScreen();
   });
 
+  test('cannot hold the Done button from one visit into the next', async () => {
+    await renderRunMode(2);
+    const firstDoneButton = queryButton('Done');
+
+    await pressButton('Done');
+
+    expect(queryButton('Done') === firstDoneButton).toBe(false);
+  });
+
   test('that opens Run mode does not reach Done', async () => {
     await renderDay(2);
 
