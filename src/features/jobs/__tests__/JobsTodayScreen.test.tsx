@@ -126,6 +126,15 @@ describe('declining', () => {
 });
 
 describe('the day', () => {
+  test.each([
+    [{ window_start: '13:00' }, /^From\s*13:00/],
+    [{ window_end: '12:00' }, /^By\s*12:00/],
+  ])('starts the row of the half-open window %j with %s', async (window, expectedText) => {
+    await renderToday([buildJob(window)]);
+
+    expect(screen.getByRole('button', { name: /Priya Nair/ })).toHaveTextContent(expectedText);
+  });
+
   test('keeps the pending badge until the photos have been uploaded too', async () => {
     const job = buildJob();
     await renderToday([job], {

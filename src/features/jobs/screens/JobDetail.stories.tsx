@@ -10,8 +10,10 @@ import {
   withdrawJob,
 } from '../../../../dev/harness/jobFixtures';
 import { overrideApi, stallRequest } from '../../../../dev/harness/serviceOverrides';
+import { Sheet } from '../../../components/ui';
 import type { Customer, Job } from '../../../domain/documents';
 import { planRejection } from '../../../domain/mutations/plan';
+import CameraDeniedCard from '../components/CameraDeniedCard';
 import DiscardWorkDialog from '../components/DiscardWorkDialog';
 
 export default { title: 'Jobs/Detail' };
@@ -77,6 +79,15 @@ export const LongNames = defineAppStory(
     },
   ),
 );
+
+export const CameraDenied = defineAppStory({
+  ...buildOptions(),
+  overlay: (
+    <Sheet title="Add a photo" onClose={() => {}}>
+      <CameraDeniedCard isGalleryOpen={false} onOpenSettings={() => {}} onOpenGallery={() => {}} />
+    </Sheet>
+  ),
+});
 
 export const Declined = defineAppStory(
   buildOptions({ status: 'declined', decline_reason: 'Fully booked' }),
