@@ -74,6 +74,11 @@ export function isJobOpen(job: Job): boolean {
   return job.status !== 'completed' && job.status !== 'declined';
 }
 
+/** Declined jobs are listed, but are not work. */
+export function countAssignedJobs(jobs: readonly Job[]): number {
+  return jobs.filter(job => job.status !== 'declined').length;
+}
+
 function getSortTime(job: Job): string {
   return job.window_start ?? job.window_end ?? UNTIMED;
 }

@@ -1,5 +1,6 @@
 import { createSelector } from 'reselect';
 import { addCalendarDays, type CalendarDate } from '../../domain/dates';
+import { countAssignedJobs } from '../../domain/schedule';
 import type { AccountState } from '../../store/accountStore';
 import { selectDayJobs, selectDayTotals } from '../../store/scheduleSelectors';
 
@@ -31,7 +32,7 @@ export const selectCalendarDay = createSelector(
   ({ visitCount, valuePence }, jobs, role, date): CalendarDay =>
     role === 'round'
       ? { date, count: visitCount, valuePence }
-      : { date, count: jobs.filter(job => job.status !== 'declined').length, valuePence: null },
+      : { date, count: countAssignedJobs(jobs), valuePence: null },
 );
 
 const weekdaySelectors = Array.from(

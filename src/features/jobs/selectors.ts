@@ -1,7 +1,7 @@
 import { createSelector } from 'reselect';
 import type { CalendarDate } from '../../domain/dates';
 import type { Job } from '../../domain/documents';
-import { isJobOpen, sortJobs } from '../../domain/schedule';
+import { countAssignedJobs, isJobOpen, sortJobs } from '../../domain/schedule';
 import type { AccountState } from '../../store/accountStore';
 import { selectDayJobs, selectJobsByDate } from '../../store/scheduleSelectors';
 
@@ -26,11 +26,6 @@ export interface JobsToday {
   overdueJobs: Job[];
   orphanedWork: OrphanedWork[];
   nextWorkDay: NextWorkDay | null;
-}
-
-/** Declined jobs are listed, but are not work. */
-export function countAssignedJobs(jobs: readonly Job[]): number {
-  return jobs.filter(job => job.status !== 'declined').length;
 }
 
 const selectOpenJobs = createSelector([(state: AccountState) => state.documents.jobs], jobs =>

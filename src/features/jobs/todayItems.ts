@@ -1,5 +1,6 @@
 import type { Job } from '../../domain/documents';
-import { countAssignedJobs, type JobsToday, type OrphanedWork } from './selectors';
+import { countAssignedJobs } from '../../domain/schedule';
+import type { JobsToday, OrphanedWork } from './selectors';
 
 interface RowPosition {
   isFirst: boolean;
