@@ -1,7 +1,7 @@
 import { compareStrings } from './compare';
 import type { Charge, Customer } from './documents';
 
-export const MAX_BALANCE_ENTRY_COUNT = 20;
+const MAX_BALANCE_ENTRY_COUNT = 20;
 
 export interface BalanceBreakdown {
   /** The part of balance_pence that no charge explains. It counts as the oldest debt. */
@@ -41,10 +41,10 @@ function appendEntryIds(customer: Customer, entryIds: string[]): string[] {
 /** balance_pence is authoritative: the dashboard may change it without updating unpaid_charges. */
 export function reconcileBalance(customer: Customer): BalanceBreakdown {
   const differencePence = customer.balance_pence - sumCharges(customer.unpaid_charges);
-  return {
-    undatedPence: Math.max(differencePence, 0),
-    charges: settleCharges(sortByDate(customer.unpaid_charges), Math.max(-differencePence, 0)),
-  };
+  const charges = sortByDate(customer.unpaid_charges);
+  return differencePence >= 0
+    ? { undatedPence: differencePence, charges }
+    : { undatedPence: 0, charges: settleCharges(charges, -differencePence) };
 }
 
 export function addCharge(customer: Customer, charge: Charge, entryIds: string[]): BalanceFields {
