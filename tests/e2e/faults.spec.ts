@@ -16,6 +16,7 @@ import { makeNetInfoReportOffline, setAppState, test, waitUntilStored } from './
 import {
   getButton,
   getVisibleText,
+  getVisitRows,
   openTab,
   signInToScenario,
   submitCredentials,
@@ -24,10 +25,6 @@ import {
 
 /** Shorter than the request timeout and than the SDK's backoff, so neither can explain a pass. */
 const PROMPTLY = { timeout: 10_000 };
-
-function getVisitRows(page) {
-  return page.getByRole('button', { name: /^Stop \d+,/ });
-}
 
 /** Clicks one of `buttonNames` at each visit in turn, and returns to Today. */
 async function workVisits(page, buttonNames) {
@@ -147,7 +144,8 @@ test('a rejected payment shows in Settings, and other customers’ items arrive'
 
   await updateDocument(`visits/${scenario.visits[0].id}`, { price_pence: 1500 });
   network.clearFault();
-  await page.clock.fastForward(UNDO_WINDOW_MS);
+  await setAppState(page, 'background');
+  await setAppState(page, 'active');
   await getButton(page, '1 not sent').click();
 
   await expect(getVisibleText(page, '£20 cash · Customer 1')).toBeVisible();

@@ -5,6 +5,7 @@ import { addCalendarDays, getToday } from '../../src/domain/dates';
 import {
   getButton,
   getVisibleText,
+  getVisitRows,
   restartApp,
   setOffline,
   signInToScenario,
@@ -13,10 +14,6 @@ import {
 
 function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });
-}
-
-function getVisitRows(page) {
-  return page.getByRole('button', { name: /^Stop \d+,/ });
 }
 
 /** Waits for the card of visit `visitNumber`, then clicks each button. */

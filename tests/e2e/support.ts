@@ -12,6 +12,10 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
+export function getVisitRows(page: Page) {
+  return page.getByRole('button', { name: /^Stop \d+,/ });
+}
+
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
