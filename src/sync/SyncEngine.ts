@@ -103,6 +103,12 @@ export class SyncEngine {
     this.unsubscribeFromConnectivity = this.services.connectivity.subscribe(hasConnectivity =>
       this.handleConnectivityChange(hasConnectivity),
     );
+    // A delayed request can record a payment that is held as rejected. See needsWorkerDecision.
+    this.store.subscribe((state, previousState) => {
+      if (state.cachedDocuments.payments !== previousState.cachedDocuments.payments) {
+        this.requestSend();
+      }
+    });
     this.startDay();
     this.handleBatchSent();
   }

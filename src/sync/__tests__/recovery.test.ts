@@ -1,4 +1,4 @@
-import { buildVisit } from '../../../dev/data/builders';
+import { buildPayment, buildVisit } from '../../../dev/data/builders';
 import {
   buildCompleteVisit,
   buildMoveVisit,
@@ -114,4 +114,16 @@ test('a failed storage write leaves the previous action undoable', async () => {
   await phone.enqueueAction([buildSkipVisit(otherVisit)], { isUndoable: true }).catch(() => {});
 
   expect(phone.getState().undoableActionId).toBe(actionId);
+});
+
+test('withdraws the rejection of a payment that a delayed request records', async () => {
+  const phone = await startRoundPhone();
+  const payment = buildRecordPayment(customer, { payment_id: 'payment-1' });
+  await phone.enqueueAction([payment], { isForced: true });
+  await advanceClock(60_000);
+
+  phone.server.putDocument('payments', buildPayment({ id: 'payment-1' }));
+  await advanceClock(0);
+
+  expect(phone.getState().outbox).toEqual([]);
 });
