@@ -1,12 +1,10 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACING } from '../../theme';
 import { SheetFooterContext } from './SheetFooter';
-
-/** A sheet's main button opens under the thumb, where a double tap's second tap would press it. */
-const OPENING_GUARD_MS = 400;
+import { useTapGuard } from './useTapGuard';
 
 interface SheetBodyProps {
   label: string;
@@ -20,12 +18,8 @@ export default function SheetBody({ label, onClose, children }: SheetBodyProps):
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.page);
   const [footer, setFooter] = useState<ReactNode>(null);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isOpening, setIsOpening] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOpening(false), OPENING_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // The main button opens under the thumb, where a double tap's second tap would press it.
+  const isGuarded = useTapGuard();
 
   return (
     <View style={styles.body}>
@@ -51,7 +45,7 @@ export default function SheetBody({ label, onClose, children }: SheetBodyProps):
           </View>
         ) : null}
       </View>
-      {isOpening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

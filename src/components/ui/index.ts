@@ -29,3 +29,4 @@ export { default as ToastHost } from './ToastHost';
 export { default as Touchable } from './Touchable';
 export { default as UndoBar } from './UndoBar';
 export { useAnnouncement } from './useAnnouncement';
+export { GUARD_DURATION_MS, useTapGuard } from './useTapGuard';

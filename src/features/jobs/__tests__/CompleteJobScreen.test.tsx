@@ -16,7 +16,7 @@ import {
   returnToForeground,
   runAndSettle,
 } from '../../../../tests/support/renderApp';
-import { GUARD_DURATION_MS } from '../../../components/DoubleTapGuard';
+import { GUARD_DURATION_MS } from '../../../components/ui';
 
 const { scenario, job } = buildSingleJobScenario();
 const routes = [{ name: 'CompleteJob', params: { jobId: job.id } }];

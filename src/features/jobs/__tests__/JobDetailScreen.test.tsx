@@ -21,7 +21,7 @@ import {
   restartApp,
   runAndSettle,
 } from '../../../../tests/support/renderApp';
-import { GUARD_DURATION_MS } from '../../../components/DoubleTapGuard';
+import { GUARD_DURATION_MS } from '../../../components/ui';
 import { planRejection } from '../../../domain/mutations/plan';
 
 const WITHDRAWN_TEXT = 'This job was withdrawn.';

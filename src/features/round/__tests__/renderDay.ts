@@ -8,7 +8,7 @@ import {
   runAndSettle,
 } from '../../../../tests/support/renderApp';
 import { UNDO_WINDOW_MS } from '../../../sync/timing';
-import { GUARD_DURATION_MS } from '../../../components/DoubleTapGuard';
+import { GUARD_DURATION_MS } from '../../../components/ui';
 
 type Samples = Parameters<typeof buildDayScenario>[0];
 
