@@ -5,6 +5,8 @@ export interface RejectionText {
   message: string;
 }
 
+export const LOCAL_WORK_TEXT = 'Your notes and photos are still on this phone.';
+
 const REJECTION_TEXTS: Record<RejectionCode, RejectionText> = {
   job_withdrawn: {
     title: 'This job was withdrawn.',

@@ -10,6 +10,7 @@ export { default as DestructiveDialog } from './DestructiveDialog';
 export { default as Dialog } from './Dialog';
 export { default as EmptyState } from './EmptyState';
 export { default as FieldError } from './FieldError';
+export { default as FloatingFooter } from './FloatingFooter';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconCircle } from './IconCircle';

@@ -1,8 +1,9 @@
-import { addCalendarDays, type CalendarDate } from '../../domain/dates';
+import type { NextStep } from '../../components/EmptyDayCard';
+import { addCalendarDays, getWeekStart, type CalendarDate } from '../../domain/dates';
 import type { MoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { formatDate } from '../../utils/dateText';
 import { formatCount, joinDetails } from '../../utils/text';
-import { DAYS_PER_WEEK, type WorkTotals } from './selectors';
+import { DAYS_PER_WEEK, type CalendarWeek, type WorkTotals } from './selectors';
 
 const FOUR_FIGURES_PENCE = 100_000;
 
@@ -34,4 +35,26 @@ export function formatColumnCaption(
   }
   const omittedPence = valuePence >= FOUR_FIGURES_PENCE ? valuePence % 100 : 0;
   return formatMoney(valuePence - omittedPence);
+}
+
+/** Points to the first day of `week` after `date` that has work, or else to the next Monday. */
+export function getNextStep(
+  date: CalendarDate,
+  week: CalendarWeek,
+  formatMoney: MoneyFormatter,
+): NextStep {
+  const nextWorkDay = week.days.find(day => day.date > date && day.count > 0);
+  if (!nextWorkDay) {
+    return {
+      message: 'There’s nothing later in this week.',
+      buttonLabel: 'See the next week',
+      date: addCalendarDays(getWeekStart(date), DAYS_PER_WEEK),
+    };
+  }
+  const dayName = formatDate(nextWorkDay.date, 'EEEE');
+  return {
+    message: `${dayName} has ${formatTotals(nextWorkDay, formatMoney)}.`,
+    buttonLabel: `See ${dayName}`,
+    date: nextWorkDay.date,
+  };
 }

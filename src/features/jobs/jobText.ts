@@ -1,10 +1,10 @@
+import type { NextStep } from '../../components/EmptyDayCard';
 import { toCalendarDate, type CalendarDate } from '../../domain/dates';
 import { MAX_NOTES_LENGTH, type Job } from '../../domain/documents';
 import { getNotesLength } from '../../domain/jobDraft';
-import { formatDate, formatRelativeDate, formatTime } from '../../utils/dateText';
+import { formatDate, formatDayName, formatRelativeDate, formatTime } from '../../utils/dateText';
 import { formatCount, joinDetails } from '../../utils/text';
-
-export const WORK_KEPT_TEXT = 'Your notes and photos are still on this phone.';
+import type { JobsToday } from './selectors';
 
 export function getTimeWindowParts({
   window_start: start,
@@ -33,6 +33,22 @@ export function formatCompletionTitle(completedAt: number | null, today: Calenda
   const date = toCalendarDate(completedAt);
   const dateText = date === today ? '' : ` ${formatDate(date, 'EEE d MMM')}`;
   return `Completed${dateText} at ${formatTime(completedAt)}`;
+}
+
+export function getNextStep({ today, nextWorkDay }: JobsToday): NextStep {
+  if (!nextWorkDay) {
+    return {
+      message: 'New jobs from the office will appear here.',
+      buttonLabel: 'Open Calendar',
+      date: today,
+    };
+  }
+  const dayName = formatDayName(nextWorkDay.date, today);
+  return {
+    message: `Next up is ${dayName}: ${formatCount(nextWorkDay.jobCount, 'job')}.`,
+    buttonLabel: `See ${dayName}`,
+    date: nextWorkDay.date,
+  };
 }
 
 export function formatOnMyWayText(workerName: string): string {

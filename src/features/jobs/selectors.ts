@@ -11,7 +11,7 @@ export interface OrphanedWork {
   customerId: string;
 }
 
-export interface NextWorkDay {
+interface NextWorkDay {
   date: CalendarDate;
   jobCount: number;
 }

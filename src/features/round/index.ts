@@ -1,4 +1,3 @@
-export { default as FloatingFooter } from './components/FloatingFooter';
 export { default as MoveVisitsSheet } from './components/MoveVisitsSheet';
 export { default as VisitRow } from './components/VisitRow';
 export { default as VisitUndoBar } from './components/VisitUndoBar';

@@ -1,6 +1,6 @@
 import type { PayloadOf } from '../../domain/mutations/mutation';
 import type { MoneyFormatter } from '../../hooks/useMoneyFormatter';
-import { getRejectionText, type RejectionText } from '../../utils/rejectionText';
+import { getRejectionText, LOCAL_WORK_TEXT, type RejectionText } from '../../utils/rejectionText';
 import { getEntryTitle } from './outboxText';
 import type { OutboxEntry } from './selectors';
 
@@ -39,7 +39,7 @@ function describeConsequence(entry: OutboxEntry, formatMoney: MoneyFormatter): s
     return 'This stop was left out of your move.';
   }
   if (kind === 'completeJob') {
-    return 'Your notes and photos are still on this phone.';
+    return LOCAL_WORK_TEXT;
   }
   if (kind === 'recordPayment' && payload.method === 'card' && getRecordablePence(entry) === 0) {
     return `Their card was charged, so refund the ${formatMoney(payload.amount_pence)}, then discard this.`;

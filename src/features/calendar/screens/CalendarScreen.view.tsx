@@ -1,16 +1,18 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
+import EmptyDayCard from '../../../components/EmptyDayCard';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { CardSegment, Screen } from '../../../components/ui';
+import { CardSegment, FloatingFooter, Screen } from '../../../components/ui';
 import type { CalendarDate } from '../../../domain/dates';
 import type { Job } from '../../../domain/documents';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import type { QueryStatus } from '../../../store/syncSelectors';
 import { formatDate } from '../../../utils/dateText';
 import { JobRow } from '../../jobs';
-import { FloatingFooter, VisitRow, VisitUndoBar, type VisitRowData } from '../../round';
+import { VisitRow, VisitUndoBar, type VisitRowData } from '../../round';
+import { getNextStep } from '../calendarText';
 import DayHeader from '../components/DayHeader';
-import EmptyDay from '../components/EmptyDay';
 import WeekCard from '../components/WeekCard';
 import type { CalendarDay, CalendarWeek } from '../selectors';
 import { styles } from './CalendarScreen.styles';
@@ -45,6 +47,7 @@ export default function CalendarView({
   onMoveDay,
   onRetry,
 }: CalendarViewProps): ReactElement {
+  const formatMoney = useMoneyFormatter();
   const listRef = useRef<FlashListRef<CalendarRow>>(null);
   const isLoaded = status === 'loaded';
 
@@ -82,7 +85,11 @@ export default function CalendarView({
   );
 
   const placeholder = isLoaded ? (
-    <EmptyDay day={day} week={week} onSelectDate={onSelectDate} />
+    <EmptyDayCard
+      title={day.valuePence === null ? 'No jobs on this day.' : 'No stops on this day.'}
+      nextStep={getNextStep(day.date, week, formatMoney)}
+      onOpenDate={onSelectDate}
+    />
   ) : (
     <QueryPlaceholder status={status} subject="this week" onRetry={onRetry} />
   );

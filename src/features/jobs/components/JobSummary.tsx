@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button, Notice } from '../../../components/ui';
 import type { Customer, Job } from '../../../domain/documents';
-import { getRejectionText } from '../../../utils/rejectionText';
-import { WORK_KEPT_TEXT } from '../jobText';
+import { getRejectionText, LOCAL_WORK_TEXT } from '../../../utils/rejectionText';
 import type { JobWork } from '../jobWorkSelectors';
 import CompletionCard from './CompletionCard';
 import CustomerCard from './CustomerCard';
@@ -25,8 +24,8 @@ export default function JobSummary({
   hasDraft,
   onOpenSettings,
 }: JobSummaryProps): ReactElement {
-  const hasKeptWork = work.rejectedWork !== null || (hasDraft && !work.isEditable);
-  const rejectionCode = work.rejectionCode ?? (hasKeptWork ? 'job_closed' : null);
+  const hasLocalWork = work.rejectedWork !== null || (hasDraft && !work.isEditable);
+  const rejectionCode = work.rejectionCode ?? (hasLocalWork ? 'job_closed' : null);
   const rejection = rejectionCode && getRejectionText(rejectionCode);
 
   return (
@@ -35,13 +34,13 @@ export default function JobSummary({
         <Notice
           variant="danger"
           title={rejection.title}
-          message={hasKeptWork ? `${rejection.message} ${WORK_KEPT_TEXT}` : rejection.message}
+          message={hasLocalWork ? `${rejection.message} ${LOCAL_WORK_TEXT}` : rejection.message}
         />
       )}
-      {rejection && !hasKeptWork && (
+      {rejection && !hasLocalWork && (
         <Button label="Review in Settings" variant="outlined" onPress={onOpenSettings} />
       )}
-      {job.status === 'completed' && !hasKeptWork && (
+      {job.status === 'completed' && !hasLocalWork && (
         <CompletionCard completedAt={job.completed_at} work={work} />
       )}
       {job.status === 'declined' && <DeclinedCard job={job} />}

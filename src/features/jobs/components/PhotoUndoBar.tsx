@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { UndoBar } from '../../../components/ui';
-import { SPACING } from '../../../theme';
+import { FloatingFooter, UndoBar } from '../../../components/ui';
 import { formatCount } from '../../../utils/text';
 import { useDraftEditor } from '../hooks/useJobDraft';
 
@@ -17,16 +15,12 @@ export default function PhotoUndoBar({ jobId }: { jobId: string }): ReactElement
     return null;
   }
   return (
-    <View style={styles.container}>
+    <FloatingFooter>
       <UndoBar
         icon={Trash2}
         message={`${formatCount(removedCount, 'photo')} removed`}
         onUndo={() => editor.undoRemovals()}
       />
-    </View>
+    </FloatingFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { position: 'absolute', right: SPACING.page, bottom: SPACING.gap, left: SPACING.page },
-});

@@ -1,8 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { EmptyState, IconCircle, useAnnouncement } from '../../../components/ui';
-import { getRejectionText } from '../../../utils/rejectionText';
-import { WORK_KEPT_TEXT } from '../jobText';
+import { getRejectionText, LOCAL_WORK_TEXT } from '../../../utils/rejectionText';
 
 export default function WithdrawnCard({ hasLocalWork }: { hasLocalWork: boolean }): ReactElement {
   const { title, message } = getRejectionText('job_withdrawn');
@@ -11,7 +10,7 @@ export default function WithdrawnCard({ hasLocalWork }: { hasLocalWork: boolean 
     <EmptyState
       picture={<IconCircle icon={CalendarX} variant="warning" size={72} />}
       title={title}
-      message={hasLocalWork ? `${message} ${WORK_KEPT_TEXT}` : message}
+      message={hasLocalWork ? `${message} ${LOCAL_WORK_TEXT}` : message}
     />
   );
 }

@@ -2,6 +2,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import DoubleTapGuard from '../../../components/DoubleTapGuard';
+import EmptyDayCard from '../../../components/EmptyDayCard';
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
@@ -10,10 +11,10 @@ import type { CalendarDate } from '../../../domain/dates';
 import type { Job } from '../../../domain/documents';
 import type { QueryStatus } from '../../../store/syncSelectors';
 import { formatLongDate, formatRelativeDate } from '../../../utils/dateText';
-import EmptyDayCard from '../components/EmptyDayCard';
 import JobRow from '../components/JobRow';
 import OfferCard from '../components/OfferCard';
 import OrphanedWorkRow from '../components/OrphanedWorkRow';
+import { getNextStep } from '../jobText';
 import type { JobsToday } from '../selectors';
 import { buildTodayItems, type TodayItem } from '../todayItems';
 import { styles } from './JobsTodayScreen.styles';
@@ -41,7 +42,7 @@ export default function JobsTodayView({
   onOpenDay,
   onRetry,
 }: JobsTodayViewProps): ReactElement {
-  const { today, nextWorkDay } = jobsToday;
+  const { today } = jobsToday;
 
   function renderItem({ item, index }: ListRenderItemInfo<TodayItem>): ReactElement {
     switch (item.type) {
@@ -80,7 +81,11 @@ export default function JobsTodayView({
         return (
           <View style={index > 0 && styles.spaced}>
             {status === 'loaded' ? (
-              <EmptyDayCard today={today} nextWorkDay={nextWorkDay} onOpenDay={onOpenDay} />
+              <EmptyDayCard
+                title="No jobs today."
+                nextStep={getNextStep(jobsToday)}
+                onOpenDate={onOpenDay}
+              />
             ) : (
               <QueryPlaceholder status={status} subject="today’s jobs" onRetry={onRetry} />
             )}

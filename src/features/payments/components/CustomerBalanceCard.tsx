@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Card, IconButton, Stack, Text } from '../../../components/ui';
+import CallButton from '../../../components/CallButton';
+import { Badge, Button, Card, Stack, Text } from '../../../components/ui';
 import { useExternalApps } from '../../../hooks/useExternalApps';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useAccountState } from '../../../store/accountStore';
-import { SIZES, SPACING } from '../../../theme';
+import { SPACING } from '../../../theme';
 import { getCustomerName, getPhone, getShortAddress } from '../../../utils/customers';
 import { buildReminderText } from '../balanceText';
 import type { CustomerBalance } from '../selectors';
@@ -19,7 +19,7 @@ export default function CustomerBalanceCard({
   balance: CustomerBalance;
 }): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const { openDialer, openSms } = useExternalApps();
+  const { openSms } = useExternalApps();
   const profile = useAccountState(state => state.profile);
   const today = useAccountState(state => state.today);
   const { customer } = balance;
@@ -54,13 +54,7 @@ export default function CustomerBalanceCard({
             }
             style={styles.textButton}
           />
-          <IconButton
-            icon={Phone}
-            label={`Call ${getCustomerName(customer)}`}
-            variant="tinted"
-            size={SIZES.button}
-            onPress={() => openDialer(phone)}
-          />
+          <CallButton name={getCustomerName(customer)} phone={phone} />
         </Stack>
       ) : (
         <Text variant="secondary">No phone number to text or call. Ask the office to add it.</Text>

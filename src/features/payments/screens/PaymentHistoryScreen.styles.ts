@@ -5,5 +5,4 @@ export const styles = StyleSheet.create({
   body: { flex: 1 },
   // The bottom padding lets the last row scroll clear of the Undo bar.
   content: { paddingHorizontal: SPACING.page, paddingBottom: SIZES.button + 2 * SPACING.gap },
-  undoBar: { position: 'absolute', right: SPACING.page, bottom: SPACING.gap, left: SPACING.page },
 });

@@ -9,6 +9,7 @@ import {
   ActionBar,
   Button,
   EmptyState,
+  FloatingFooter,
   IconCircle,
   Screen,
   SectionHeader,
@@ -106,9 +107,9 @@ export default function PaymentHistoryView(props: PaymentHistoryViewProps): Reac
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
         />
-        <View style={styles.undoBar}>
+        <FloatingFooter>
           <PaymentUndoBar customerId={customer.id} />
-        </View>
+        </FloatingFooter>
       </View>
       <ActionBar>
         <Button

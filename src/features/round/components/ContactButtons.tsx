@@ -1,7 +1,7 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
+import CallButton from '../../../components/CallButton';
 import { Button, IconButton, Stack, Text } from '../../../components/ui';
 import type { Customer } from '../../../domain/documents';
 import { useExternalApps } from '../../../hooks/useExternalApps';
@@ -14,7 +14,7 @@ import {
 } from '../../../utils/customers';
 
 export default function ContactButtons({ customer }: { customer: Customer }): ReactElement {
-  const { openDirections, openDialer, openSms } = useExternalApps();
+  const { openDirections, openSms } = useExternalApps();
   const name = getCustomerName(customer);
   const phone = getPhone(customer);
   const coordinates = getCoordinates(customer);
@@ -34,13 +34,7 @@ export default function ContactButtons({ customer }: { customer: Customer }): Re
         </Stack>
         {phone ? (
           <>
-            <IconButton
-              icon={Phone}
-              label={`Call ${name}`}
-              variant="tinted"
-              size={SIZES.button}
-              onPress={() => openDialer(phone)}
-            />
+            <CallButton name={name} phone={phone} />
             <IconButton
               icon={MessageSquare}
               label={`Text ${name}`}

@@ -1,10 +1,16 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useCallback, type ReactElement } from 'react';
-import { ActionBar, Button, ButtonRow, Screen, Stack } from '../../../components/ui';
+import {
+  ActionBar,
+  Button,
+  ButtonRow,
+  FloatingFooter,
+  Screen,
+  Stack,
+} from '../../../components/ui';
 import type { Visit } from '../../../domain/documents';
 import { formatCount } from '../../../utils/text';
-import FloatingFooter from '../components/FloatingFooter';
 import SummaryHeader from '../components/SummaryHeader';
 import SummaryRow from '../components/SummaryRow';
 import TakingsCard from '../components/TakingsCard';

@@ -5,21 +5,22 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
+import EmptyDayCard from '../../../components/EmptyDayCard';
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { Screen, Stack } from '../../../components/ui';
+import { FloatingFooter, Screen, Stack } from '../../../components/ui';
 import type { CalendarDate } from '../../../domain/dates';
+import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { SIZES } from '../../../theme';
 import { formatLongDate } from '../../../utils/dateText';
 import { CardAttemptNotice } from '../../payments';
 import DayCard from '../components/DayCard';
-import EmptyDayCard from '../components/EmptyDayCard';
-import FloatingFooter from '../components/FloatingFooter';
 import OpenDayButton from '../components/OpenDayButton';
 import OverdueCard from '../components/OverdueCard';
 import VisitList from '../components/VisitList';
 import VisitUndoBar from '../components/VisitUndoBar';
+import { getNextStep } from '../nextStep';
 import type { RoundTodayData } from '../selectors';
 import { styles } from './RoundTodayScreen.styles';
 
@@ -46,6 +47,7 @@ export default function RoundTodayView({
   onUndo,
   onRetry,
 }: RoundTodayViewProps): ReactElement {
+  const formatMoney = useMoneyFormatter();
   const dayCardHeight = useRef(0);
   const [isDayCardScrolledAway, setIsDayCardScrolledAway] = useState(false);
   const { queryStatus } = day;
@@ -71,7 +73,13 @@ export default function RoundTodayView({
       );
     }
     if (rows.length === 0) {
-      return <EmptyDayCard day={day} onOpenCalendar={onOpenCalendar} />;
+      return (
+        <EmptyDayCard
+          title="Nothing on the round today."
+          nextStep={getNextStep(day, formatMoney)}
+          onOpenDate={onOpenCalendar}
+        />
+      );
     }
     return (
       <View onLayout={handleDayCardLayout}>

@@ -2,12 +2,18 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
-import { Button, EmptyState, Screen, Stack, useAnnouncement } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  FloatingFooter,
+  Screen,
+  Stack,
+  useAnnouncement,
+} from '../../../components/ui';
 import VanIllustration from '../../../components/VanIllustration';
 import type { Visit } from '../../../domain/documents';
 import { SPACING } from '../../../theme';
 import ContactButtons from '../components/ContactButtons';
-import FloatingFooter from '../components/FloatingFooter';
 import RemovedVisitNotice from '../components/RemovedVisitNotice';
 import RouteMap from '../components/RouteMap';
 import RunHeader, { RUN_HEADER_HEIGHT } from '../components/RunHeader';

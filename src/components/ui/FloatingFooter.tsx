@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../theme';
+import { SPACING } from '../../theme';
 
 /** Floats over the bottom of its parent, and lets touches through where it is empty. */
 export default function FloatingFooter({ children }: { children: ReactNode }): ReactElement {
