@@ -38,7 +38,7 @@ export type RunPosition = z.infer<typeof runPositionSchema>;
 export interface LocalRecordTypes {
   /** By job id: notes and photos that are not submitted yet. */
   jobDrafts: JobDraft;
-  /** By visit id: the price that the worker set before completing the visit. */
+  /** By original visit id, which a move preserves: the price that the worker set before Done. */
   visitDrafts: VisitDraft;
   /** By payment id: a card charge whose outcome is not in the outbox yet. */
   cardAttempts: CardAttempt;

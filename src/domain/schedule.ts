@@ -1,5 +1,6 @@
 import { compareStrings } from './compare';
 import type { Job, Visit } from './documents';
+import { getVisitPricePence, type VisitDrafts } from './visitPrice';
 
 export interface DayTotals {
   visitCount: number;
@@ -16,11 +17,14 @@ export interface DayProgress {
 const UNTIMED = '99:99';
 
 /** Moved visits count on their target day instead. */
-export function getDayTotals(visits: readonly Visit[]): DayTotals {
+export function getDayTotals(visits: readonly Visit[], drafts: VisitDrafts): DayTotals {
   const countedVisits = visits.filter(visit => visit.status !== 'moved');
   return {
     visitCount: countedVisits.length,
-    valuePence: countedVisits.reduce((total, visit) => total + visit.price_pence, 0),
+    valuePence: countedVisits.reduce(
+      (total, visit) => total + getVisitPricePence(visit, drafts),
+      0,
+    ),
   };
 }
 

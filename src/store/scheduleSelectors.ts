@@ -2,6 +2,7 @@ import { createSelector } from 'reselect';
 import type { CalendarDate } from '../domain/dates';
 import type { Job, Visit } from '../domain/documents';
 import { getDayTotals, sortJobs, sortVisits } from '../domain/schedule';
+import { getVisitPricePence, type VisitDrafts } from '../domain/visitPrice';
 import type { AccountState } from './accountStore';
 
 const NO_DOCUMENTS: never[] = [];
@@ -40,7 +41,18 @@ function selectUnsortedDayVisits(state: AccountState, date: CalendarDate): Visit
 /** In round order. A visit's stop number is its index here plus one. */
 export const selectDayVisits = createSelector([selectUnsortedDayVisits], sortVisits);
 
-export const selectDayTotals = createSelector([selectUnsortedDayVisits], getDayTotals);
+export function selectVisitDrafts(state: AccountState): VisitDrafts {
+  return state.records.visitDrafts;
+}
+
+export function selectVisitPricePence(state: AccountState, visit: Visit): number {
+  return getVisitPricePence(visit, selectVisitDrafts(state));
+}
+
+export const selectDayTotals = createSelector(
+  [selectUnsortedDayVisits, selectVisitDrafts],
+  getDayTotals,
+);
 
 export const selectDayJobs = createSelector(
   [(state: AccountState, date: CalendarDate) => selectJobsByDate(state).get(date) ?? NO_DOCUMENTS],

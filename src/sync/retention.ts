@@ -3,6 +3,7 @@ import { COLLECTION_NAMES } from '../domain/documents';
 import type { DocumentSet } from '../domain/documentSet';
 import type { JobDraft, LocalRecordKind } from '../domain/localRecords';
 import { getMutationKeys } from '../domain/mutations/mutationKeys';
+import { getOriginalVisitId } from '../domain/mutations/visitPlans';
 import { getOutboxPhotoIds, type OutboxItem } from '../domain/outbox';
 import { runQuery, type DocumentQuery } from '../domain/queries';
 import type { AccountState } from '../store/accountStore';
@@ -55,16 +56,16 @@ export function findObsoleteRecords({
   const submittedJobIds = [...records.jobDrafts]
     .filter(([jobId, draft]) => isDraftSubmitted(jobId, draft, outbox))
     .map(([jobId]) => jobId);
-  const closedVisitIds = [...records.visitDrafts.keys()].filter(id => {
-    const status = documents.visits.get(id)?.status;
-    return (status === 'done' || status === 'moved') && !outboxDocumentIds.has(id);
-  });
+  const doneVisitIds = [...documents.visits.values()]
+    .filter(visit => visit.status === 'done' && !outboxDocumentIds.has(visit.id))
+    .map(getOriginalVisitId)
+    .filter(id => records.visitDrafts.has(id));
   const recordedPaymentIds = [...records.cardAttempts.keys()].filter(
     id => documents.payments.has(id) || outboxDocumentIds.has(id),
   );
   return [
     ['jobDrafts', submittedJobIds],
-    ['visitDrafts', closedVisitIds],
+    ['visitDrafts', doneVisitIds],
     ['cardAttempts', recordedPaymentIds],
     ['runPositions', [...records.runPositions.keys()].filter(date => date < today)],
   ];

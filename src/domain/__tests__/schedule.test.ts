@@ -20,7 +20,13 @@ function getIds(documents) {
 test('the day totals include skipped visits and exclude moved ones', () => {
   const visits = buildVisits('scheduled', 'done', 'skipped', 'moved');
 
-  expect(getDayTotals(visits)).toEqual({ visitCount: 3, valuePence: 3000 });
+  expect(getDayTotals(visits, new Map())).toEqual({ visitCount: 3, valuePence: 3000 });
+});
+
+test('the day value uses a price that the worker changed', () => {
+  const visit = buildVisit({ price_pence: 2000 });
+
+  expect(getDayTotals([visit], new Map([[visit.id, { price_pence: 800 }]])).valuePence).toBe(800);
 });
 
 test('the day progress counts each status and values the done visits', () => {

@@ -2,12 +2,12 @@ import { reconcileBalance } from '../../domain/balance';
 import type { CalendarDate } from '../../domain/dates';
 import type { Visit } from '../../domain/documents';
 import type { Mutation, PayloadOf } from '../../domain/mutations/mutation';
-import type { AccountState } from '../../store/accountStore';
 import {
   buildVisitCompletion,
+  getVisitPricePence,
   isVisitUncharged,
-  selectVisitPricePence,
-} from '../../store/visitSelectors';
+} from '../../domain/visitPrice';
+import type { AccountState } from '../../store/accountStore';
 
 /** What a customer can pay now, split into one visit's part and the rest of their balance. */
 export interface AmountDue {
@@ -35,7 +35,9 @@ export function selectAmountDue(
   return {
     visit: visit && visit.status !== 'moved' ? visit : null,
     visitPence:
-      visit && isVisitUncharged(visit) ? selectVisitPricePence(state, visit) : chargedPence,
+      visit && isVisitUncharged(visit)
+        ? getVisitPricePence(visit, state.records.visitDrafts)
+        : chargedPence,
     otherPence: customer.balance_pence - chargedPence,
     otherSince: undatedPence > 0 ? null : (oldestOtherCharge?.date ?? null),
   };
@@ -53,6 +55,6 @@ export function buildPaymentAction(
     payload: { ...fields, visit_id: visit?.id ?? null },
   };
   return visit && visit.status !== 'done'
-    ? [buildVisitCompletion(state, visit), payment]
+    ? [buildVisitCompletion(visit, state.records.visitDrafts), payment]
     : [payment];
 }

@@ -16,6 +16,7 @@ import { selectMessages } from '../../store/messageSelectors';
 import {
   selectDayTotals,
   selectDayVisits,
+  selectVisitDrafts,
   selectVisitsByDate,
 } from '../../store/scheduleSelectors';
 import { selectQueryStatus, type QueryStatus } from '../../store/syncSelectors';
@@ -81,12 +82,12 @@ const selectOverdueVisits = createSelector(
 );
 
 const selectNextWorkDay = createSelector(
-  [selectVisitsByDate, selectDate],
-  (visitsByDate, today) => {
+  [selectVisitsByDate, selectVisitDrafts, selectDate],
+  (visitsByDate, drafts, today) => {
     const [nextDay] = [...visitsByDate]
       .filter(([date, visits]) => date > today && visits.some(isVisitScheduled))
       .sort(([first], [second]) => compareStrings(first, second));
-    return nextDay ? { date: nextDay[0], ...getDayTotals(nextDay[1]) } : null;
+    return nextDay ? { date: nextDay[0], ...getDayTotals(nextDay[1], drafts) } : null;
   },
 );
 

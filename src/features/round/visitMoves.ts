@@ -2,9 +2,9 @@ import { addCalendarDays, type CalendarDate } from '../../domain/dates';
 import type { Visit } from '../../domain/documents';
 import type { MutationOf } from '../../domain/mutations/mutation';
 import { getNextSeq } from '../../domain/mutations/visitPlans';
+import { isVisitUncharged } from '../../domain/visitPrice';
 import type { AccountState } from '../../store/accountStore';
 import { selectDayVisits } from '../../store/scheduleSelectors';
-import { isVisitUncharged } from '../../store/visitSelectors';
 import { generateId } from '../../utils/ids';
 
 const SUGGESTED_DATE_COUNT = 4;

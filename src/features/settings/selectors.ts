@@ -1,6 +1,7 @@
 import { createSelector } from 'reselect';
 import type { Customer } from '../../domain/documents';
 import type { LocalRecordKind } from '../../domain/localRecords';
+import { getOriginalVisitId } from '../../domain/mutations/visitPlans';
 import {
   findBlockers,
   findItemsDiscardedWith,
@@ -123,8 +124,8 @@ export function selectSignOutLosses(state: AccountState): SignOutLosses {
     updateCount: items.length - queuedPhotoCount + state.unreadableRecordCount,
     photoCount: queuedPhotoCount - selectRetainedPhotoCount(state),
     jobDraftCount: countRecords('jobDrafts'),
-    priceChangeCount: [...records.visitDrafts.keys()].filter(
-      visitId => documents.visits.get(visitId)?.status === 'scheduled',
+    priceChangeCount: [...documents.visits.values()].filter(
+      visit => visit.status === 'scheduled' && records.visitDrafts.has(getOriginalVisitId(visit)),
     ).length,
     cardAttemptCount: countRecords('cardAttempts'),
   };

@@ -6,7 +6,10 @@ const visits = [
   buildVisit({ id: 'other-day', date: '2027-01-13' }),
   buildVisit({ id: 'first', date: '2027-01-12', seq: 1 }),
 ];
-const state = { documents: { visits: new Map(visits.map(visit => [visit.id, visit])) } };
+const state = {
+  documents: { visits: new Map(visits.map(visit => [visit.id, visit])) },
+  records: { visitDrafts: new Map() },
+};
 
 test('selects the visits of one date in round order', () => {
   expect(selectDayVisits(state, '2027-01-12').map(visit => visit.id)).toEqual(['first', 'second']);

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { getWeekStart, type CalendarDate } from '../../../domain/dates';
 import type { Visit } from '../../../domain/documents';
 import { buildWeekQuery } from '../../../domain/queries';
-import { isVisitUncharged } from '../../../store/visitSelectors';
+import { isVisitUncharged } from '../../../domain/visitPrice';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { useAccountState } from '../../../store/accountStore';
 import { selectDayJobs } from '../../../store/scheduleSelectors';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Stack, Text, Touchable } from '../../../components/ui';
+import { isVisitUncharged } from '../../../domain/visitPrice';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useAccountState } from '../../../store/accountStore';
-import { isVisitUncharged } from '../../../store/visitSelectors';
 import { createThemedStyles, SIZES, SPACING } from '../../../theme';
 import type { AmountDue } from '../amountDue';
 import { formatChargeDate } from '../balanceText';

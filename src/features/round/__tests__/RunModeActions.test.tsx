@@ -272,6 +272,37 @@ describe('a changed price', () => {
     expect(queryButton('Change price, £0')).toBeOnTheScreen();
   });
 
+  test('still applies on the day that the visit is moved to', async () => {
+    const { phone } = await renderRunMode(2);
+    await changePrice('8');
+    await pressButtons('Move', 'Move 1 stop to tomorrow');
+    await waitForUndoWindow();
+
+    jest.setSystemTime(new Date('2027-01-13T09:00:00Z'));
+    await restartApp(phone, { routes: [{ name: 'RunMode' }] });
+
+    expect(queryButton('Change price, £8')).toBeOnTheScreen();
+  });
+
+  test('can be set on the copy of a moved visit', async () => {
+    await renderRunMode([{ moved_from_id: 'source' }]);
+
+    await changePrice('8');
+
+    expect(queryButton('Change price, £8')).toBeOnTheScreen();
+  });
+
+  test('is deleted from storage once the server has it', async () => {
+    const { phone } = await renderRunMode([{ moved_from_id: 'source' }, {}]);
+    await changePrice('8');
+    await pressButtons('Done');
+    await waitForUndoWindow();
+
+    await restartApp(phone);
+
+    expect(phone.getState().records.visitDrafts.size).toBe(0);
+  });
+
   test('can be set back to the original', async () => {
     const { phone } = await renderRunMode(1);
     await changePrice('8');

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Button, Sheet } from '../../../components/ui';
 import type { Visit } from '../../../domain/documents';
 import { formatAmountInput, parseAmount } from '../../../domain/money';
+import { getOriginalVisitId } from '../../../domain/mutations/visitPlans';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useAccountState } from '../../../store/accountStore';
-import { selectVisitPricePence } from '../../../store/visitSelectors';
+import { selectVisitPricePence } from '../../../store/scheduleSelectors';
 import { useSyncEngine } from '../../../sync/contexts';
 import { showSaveError } from '../../../utils/toast';
 import { AmountField, getAmountErrorMessage } from '../../payments';
@@ -25,7 +26,7 @@ function ChangePriceForm({ visit, onClose }: ChangePriceSheetProps): ReactElemen
   async function savePrice(pricePence: number): Promise<void> {
     const draft = pricePence === visit.price_pence ? null : { price_pence: pricePence };
     try {
-      await records.updateRecord('visitDrafts', visit.id, () => draft);
+      await records.updateRecord('visitDrafts', getOriginalVisitId(visit), () => draft);
       onClose();
     } catch {
       showSaveError();

@@ -7,6 +7,7 @@ import { getDayTotals } from '../../../domain/schedule';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useServices } from '../../../services/ServicesContext';
 import { useAccountState } from '../../../store/accountStore';
+import { selectVisitDrafts } from '../../../store/scheduleSelectors';
 import { SPACING } from '../../../theme';
 import { formatDayName } from '../../../utils/dateText';
 import { formatCount } from '../../../utils/text';
@@ -100,7 +101,8 @@ export default function MoveVisitsSheet(props: MoveVisitsSheetProps): ReactEleme
   // Read once: the move itself empties a caller's live list before the sheet has closed.
   const [visits] = useState(props.visits);
   const formatMoney = useMoneyFormatter();
-  const value = formatMoney(getDayTotals(visits).valuePence);
+  const drafts = useAccountState(selectVisitDrafts);
+  const value = formatMoney(getDayTotals(visits, drafts).valuePence);
   const onlyVisit = visits.length === 1 ? visits[0] : undefined;
   const subtitle = useAccountState(state =>
     onlyVisit

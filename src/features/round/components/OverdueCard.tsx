@@ -5,6 +5,8 @@ import type { CalendarDate } from '../../../domain/dates';
 import type { Visit } from '../../../domain/documents';
 import { getDayTotals } from '../../../domain/schedule';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
+import { useAccountState } from '../../../store/accountStore';
+import { selectVisitDrafts } from '../../../store/scheduleSelectors';
 import { SPACING } from '../../../theme';
 import { formatDayName } from '../../../utils/dateText';
 import { formatCount } from '../../../utils/text';
@@ -23,6 +25,7 @@ export default function OverdueCard({
   onPickDate,
 }: OverdueCardProps): ReactElement | null {
   const formatMoney = useMoneyFormatter();
+  const { valuePence } = getDayTotals(visits, useAccountState(selectVisitDrafts));
   const [firstVisit] = visits;
   if (!firstVisit) {
     return null;
@@ -36,7 +39,7 @@ export default function OverdueCard({
         <IconCircle icon={Clock} variant="warning" />
         <Stack isFlexible>
           <Text variant="rowTitle">{`${formatCount(visits.length, 'stop')} left over from ${origin}`}</Text>
-          <Text variant="secondary">{`Worth ${formatMoney(getDayTotals(visits).valuePence)}`}</Text>
+          <Text variant="secondary">{`Worth ${formatMoney(valuePence)}`}</Text>
         </Stack>
       </Stack>
       <ButtonRow>

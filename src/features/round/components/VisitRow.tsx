@@ -13,8 +13,8 @@ import {
 } from '../../../components/ui';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useAccountState } from '../../../store/accountStore';
+import { selectVisitPricePence } from '../../../store/scheduleSelectors';
 import { selectDocumentSyncStatus } from '../../../store/syncSelectors';
-import { selectVisitPricePence } from '../../../store/visitSelectors';
 import { createThemedStyles, SPACING } from '../../../theme';
 import { getCustomerName, getShortAddress } from '../../../utils/customers';
 import { joinDetails } from '../../../utils/text';

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../../../domain/dates';
 import type { Visit } from '../../../domain/documents';
 import type { Mutation } from '../../../domain/mutations/mutation';
+import { buildVisitCompletion, getVisitPricePence } from '../../../domain/visitPrice';
 import { useServices } from '../../../services/ServicesContext';
-import { buildVisitCompletion, selectVisitPricePence } from '../../../store/visitSelectors';
 import { useSyncEngine } from '../../../sync/contexts';
 import { useEnqueueAction } from '../../../sync/useEnqueueAction';
 import { generateId } from '../../../utils/ids';
@@ -13,7 +13,7 @@ import { buildVisitMoves } from '../visitMoves';
 /** Each enqueues one undoable action, and resolves to false when it could not be stored. */
 interface VisitActions {
   completeVisit(visit: Visit): Promise<boolean>;
-  /** Records the visit's own price, so it never settles an older debt. */
+  /** Records the visit's own price, so it never settles an earlier charge. */
   completeVisitWithCash(visit: Visit): Promise<boolean>;
   skipVisit(visit: Visit, reason: string | null): Promise<boolean>;
   moveVisits(visits: readonly Visit[], date: CalendarDate): Promise<boolean>;
@@ -33,24 +33,25 @@ export function useVisitActions(): VisitActions {
   }
 
   function completeVisit(visit: Visit): Promise<boolean> {
-    return enqueueUndoableAction([buildVisitCompletion(store.getState(), visit)]);
+    const { visitDrafts } = store.getState().records;
+    return enqueueUndoableAction([buildVisitCompletion(visit, visitDrafts)]);
   }
 
   function completeVisitWithCash(visit: Visit): Promise<boolean> {
-    const state = store.getState();
+    const { visitDrafts } = store.getState().records;
     const payment: Mutation = {
       kind: 'recordPayment',
       payload: {
         payment_id: generateId(),
         customer_id: visit.customer_id,
         visit_id: visit.id,
-        amount_pence: selectVisitPricePence(state, visit),
+        amount_pence: getVisitPricePence(visit, visitDrafts),
         method: 'cash',
         provider_ref: null,
         taken_at: Date.now(),
       },
     };
-    return enqueueUndoableAction([buildVisitCompletion(state, visit), payment]);
+    return enqueueUndoableAction([buildVisitCompletion(visit, visitDrafts), payment]);
   }
 
   function skipVisit({ id, customer_id }: Visit, reason: string | null): Promise<boolean> {

@@ -1,9 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import type { Visit } from '../../../domain/documents';
+import { isVisitUncharged } from '../../../domain/visitPrice';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useAccountState } from '../../../store/accountStore';
-import { isVisitUncharged } from '../../../store/visitSelectors';
 import { useSyncEngine } from '../../../sync/contexts';
 import { TakePaymentSheet } from '../../payments';
 import MoveVisitsSheet from '../components/MoveVisitsSheet';
