@@ -2,7 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, SPACING } from '../../theme';
+import { createThemedStyles, SIZES, SPACING } from '../../theme';
 import { SheetFooterContext } from './SheetFooter';
 import { useTapGuard } from './useTapGuard';
 
@@ -17,7 +17,8 @@ export default function SheetBody({ label, onClose, children }: SheetBodyProps):
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.page);
   const [footer, setFooter] = useState<ReactNode>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  // Starts at the height of one main button, so that the sheet does not resize as it opens.
+  const [footerHeight, setFooterHeight] = useState(SPACING.gap + SIZES.mainButton + paddingBottom);
   // The main button opens under the thumb, where a double tap's second tap would press it.
   const isGuarded = useTapGuard();
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, Sheet } from '../../../components/ui';
+import { Button, Sheet, SheetFooter } from '../../../components/ui';
 import type { Visit } from '../../../domain/documents';
 import { formatAmountInput, parseAmount } from '../../../domain/money';
 import { getOriginalVisitId } from '../../../domain/mutations/visitPlans';
@@ -64,7 +64,9 @@ function ChangePriceForm({ visit, onClose }: ChangePriceSheetProps): ReactElemen
           onPress={() => savePrice(visit.price_pence)}
         />
       )}
-      <Button label="Use this price" size="large" onPress={handleSubmit} />
+      <SheetFooter>
+        <Button label="Use this price" size="large" onPress={handleSubmit} />
+      </SheetFooter>
     </>
   );
 }

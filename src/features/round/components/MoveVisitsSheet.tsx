@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
-import { Button, FieldError, Sheet, Stack } from '../../../components/ui';
+import { Button, FieldError, Sheet, SheetFooter, Stack } from '../../../components/ui';
 import type { CalendarDate } from '../../../domain/dates';
 import type { Visit } from '../../../domain/documents';
 import { getDayTotals } from '../../../domain/schedule';
@@ -73,14 +73,16 @@ function MoveVisitsForm({ visits, onClose }: MoveVisitsFormProps): ReactElement 
           onPress={() => setIsPickerOpen(true)}
         />
       </Stack>
-      {error ? <FieldError message={error} /> : null}
-      <Button
-        label={`Move ${formatCount(visits.length, 'stop')} to ${formatDayName(selectedDate, today)}`}
-        size="large"
-        isDisabled={error !== null}
-        isLoading={isSubmitted}
-        onPress={handleSubmit}
-      />
+      <SheetFooter>
+        {error ? <FieldError message={error} /> : null}
+        <Button
+          label={`Move ${formatCount(visits.length, 'stop')} to ${formatDayName(selectedDate, today)}`}
+          size="large"
+          isDisabled={error !== null}
+          isLoading={isSubmitted}
+          onPress={handleSubmit}
+        />
+      </SheetFooter>
       {isPickerOpen && (
         <DatePicker
           value={selectedDate}
