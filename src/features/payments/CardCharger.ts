@@ -8,8 +8,8 @@ import { buildPaymentAction, selectAmountDue } from './amountDue';
 export interface RecordedCharge {
   outcome: 'recorded';
   providerRef: string | null;
-  /** The balance has dropped below the amount, so the server will reject the payment. */
-  isMoreThanOwed: boolean;
+  /** False when the balance has dropped below the amount, so the server rejects the payment. */
+  isCredited: boolean;
 }
 
 export type CardChargeResult =
@@ -57,7 +57,7 @@ export class CardCharger {
     if (outcome !== 'confirmed') {
       return { outcome };
     }
-    if (this.isMoreThanOwed(request.attempt)) {
+    if (this.exceedsAmountDue(request.attempt)) {
       return { outcome: 'more_than_owed' };
     }
     this.store.setState({ activePaymentId: request.paymentId });
@@ -75,7 +75,6 @@ export class CardCharger {
     providerRef: string | null,
   ): Promise<RecordedCharge> {
     const { started_at, ...paymentFields } = attempt;
-    const isMoreThanOwed = this.isMoreThanOwed(attempt);
     const mutations = buildPaymentAction(this.engine.store.getState(), {
       ...paymentFields,
       payment_id: paymentId,
@@ -86,14 +85,16 @@ export class CardCharger {
     await this.engine.actions.enqueueAction(mutations, { isForced: true });
     // An attempt whose payment is stored is ignored, and is deleted at the next start.
     await this.deleteAttempt(paymentId).catch(() => {});
-    return { outcome: 'recorded', providerRef, isMoreThanOwed };
+    const customer = this.engine.store.getState().documents.customers.get(attempt.customer_id);
+    const isCredited = customer?.balance_entry_ids.includes(paymentId) ?? false;
+    return { outcome: 'recorded', providerRef, isCredited };
   }
 
   deleteAttempt(paymentId: string): Promise<void> {
     return this.engine.records.updateRecord('cardAttempts', paymentId, () => null);
   }
 
-  private isMoreThanOwed({ customer_id, visit_id, amount_pence }: CardAttempt): boolean {
+  private exceedsAmountDue({ customer_id, visit_id, amount_pence }: CardAttempt): boolean {
     const due = selectAmountDue(this.engine.store.getState(), customer_id, visit_id);
     return amount_pence > due.visitPence + due.otherPence;
   }

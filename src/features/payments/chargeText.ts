@@ -38,10 +38,10 @@ export function getChargeErrorText(result: CardChargeResult): ChargeErrorText | 
 }
 
 export function getRecordedChargeToast(
-  { providerRef, isMoreThanOwed }: RecordedCharge,
+  { providerRef, isCredited }: RecordedCharge,
   amount: string,
 ): ToastOptions {
-  if (!isMoreThanOwed) {
+  if (isCredited) {
     return { variant: 'success', title: `${amount} paid by card` };
   }
   const reference = providerRef ? `Reference ${providerRef}. ` : '';

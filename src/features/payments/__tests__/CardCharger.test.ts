@@ -1,4 +1,8 @@
-import { buildCompleteVisit, buildRecordPayment } from '../../../../dev/data/mutationBuilders';
+import {
+  buildCompleteVisit,
+  buildMoveVisit,
+  buildRecordPayment,
+} from '../../../../dev/data/mutationBuilders';
 import { FakePhone, flushMicrotasks } from '../../../../dev/harness/FakePhone';
 import {
   overrideApi,
@@ -63,7 +67,7 @@ describe('before the charge', () => {
     expect(phone.server.documents.visits.get(visit.id).status).toBe('done');
   });
 
-  test('refuses an amount above the server’s balance when the cache is stale', async () => {
+  test('does not charge an amount above the server’s balance when the cache is stale', async () => {
     await startCharger({ overrideServices: STALLED_LISTENERS });
     await phone.getEngine().confirmDocuments([
       { collection: 'customers', id: customer.id },
@@ -75,7 +79,7 @@ describe('before the charge', () => {
     expect(gateway.charge).not.toHaveBeenCalled();
   });
 
-  test('refuses while an item of the customer is rejected', async () => {
+  test('does not charge while an item of the customer is rejected', async () => {
     await phone.enqueueAction([buildRecordPayment(customer, { amount_pence: 9900 })], {
       isForced: true,
     });
@@ -84,7 +88,7 @@ describe('before the charge', () => {
     expect(gateway.charge).not.toHaveBeenCalled();
   });
 
-  test('refuses when the server does not answer within the timeout', async () => {
+  test('does not charge when the server does not answer within the timeout', async () => {
     await startCharger({ overrideServices: overrideApi(() => ({ fetchDocuments: stallRequest })) });
 
     const result = chargeCard();
@@ -94,7 +98,7 @@ describe('before the charge', () => {
     expect(gateway.charge).not.toHaveBeenCalled();
   });
 
-  test('refuses when the attempt cannot be stored', async () => {
+  test('does not charge when the attempt cannot be stored', async () => {
     phone.storage.isFull = true;
 
     expect(await chargeCard()).toEqual({ outcome: 'storage_failed' });
@@ -197,4 +201,12 @@ test('keeps the attempt when the gateway fails without an outcome', async () => 
   await chargeCard();
 
   expect(getUnrecordedAttempts()).toEqual([['payment-1', attempt]]);
+});
+
+test('credits an interrupted charge whose visit has been moved since', async () => {
+  await phone.enqueueAction([buildMoveVisit(visit)]);
+
+  const { isCredited } = await charger.recordCharge('payment-1', attempt, 'CARD-1');
+
+  expect(isCredited).toBe(true);
 });

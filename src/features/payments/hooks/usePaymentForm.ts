@@ -61,13 +61,13 @@ export function usePaymentForm({
   const duePence = due.otherPence + (includedVisit ? due.visitPence : 0);
   const amountText = typedAmount ?? formatAmountInput(duePence);
   const amount = parseAmount(amountText, { currency });
-  const isMoreThanOwed = amount.outcome === 'valid' && amount.amountPence > duePence;
+  const exceedsAmountDue = amount.outcome === 'valid' && amount.amountPence > duePence;
 
   async function submitForm(): Promise<void> {
     if (amount.outcome === 'invalid') {
       setParseError(getAmountErrorMessage(amount.code, currency));
     }
-    if (amount.outcome === 'invalid' || isMoreThanOwed) {
+    if (amount.outcome === 'invalid' || exceedsAmountDue) {
       haptics.playError();
       return;
     }
@@ -97,7 +97,7 @@ export function usePaymentForm({
     isVisitIncluded: includedVisit !== null,
     amountText,
     amountPence: amount.outcome === 'valid' ? amount.amountPence : null,
-    amountError: isMoreThanOwed ? getRejectionText('more_than_owed').title : parseError,
+    amountError: exceedsAmountDue ? getRejectionText('more_than_owed').title : parseError,
     method,
     chargeError,
     isSubmitting: submittedDue !== null,
