@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.page,
     paddingVertical: 14,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   readName: { fontFamily: FONTS.medium },
   readExcerpt: { fontFamily: FONTS.regular },
   badges: { marginTop: 4 },

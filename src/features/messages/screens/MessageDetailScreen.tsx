@@ -16,12 +16,6 @@ export default function MessageDetailScreen({
   const today = useAccountState(state => state.today);
   useMarkMessageRead(messageId);
 
-  /** Run mode may already be open underneath, and it reads its visitId only on mounting. */
-  function handleOpenVisit(visitId: string): void {
-    navigation.popToTop();
-    navigation.navigate('RunMode', { visitId });
-  }
-
   return (
     <MessageDetailView
       detail={detail}
@@ -29,7 +23,7 @@ export default function MessageDetailScreen({
       onBack={() => navigation.goBack()}
       onCall={openDialer}
       onText={openSms}
-      onOpenVisit={handleOpenVisit}
+      onOpenVisit={visitId => navigation.popTo('RunMode', { visitId })}
       onOpenPayments={customerId => navigation.navigate('PaymentHistory', { customerId })}
       onOpenMessage={otherId => navigation.replace('MessageDetail', { messageId: otherId })}
     />

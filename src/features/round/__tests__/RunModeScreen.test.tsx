@@ -21,6 +21,15 @@ describe('the card', () => {
     expect(queryButton(/Replied 09:41/)).toHaveTextContent(/Please skip us/);
   });
 
+  test('says that a message has no text', async () => {
+    const { phone, customers } = await renderRunMode(1);
+    const message = buildMessage({ customer_id: customers[0].id, body: '\n' });
+
+    await runAndSettle(() => phone.server.putDocument('messages', message));
+
+    expect(screen.getByText('(No text)')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Navigate', 'maps://?daddr=53.838100,-1.514200&dirflg=d'],
     ['Call Customer 1', 'tel:07700900101'],

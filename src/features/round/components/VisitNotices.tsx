@@ -12,6 +12,7 @@ import { useAccountState } from '../../../store/accountStore';
 import { selectDocumentSyncStatus } from '../../../store/syncSelectors';
 import { formatDayName, formatLongDate, formatTime } from '../../../utils/dateText';
 import { joinDetails } from '../../../utils/text';
+import { getMessageText } from '../../messages';
 import type { VisitRowData } from '../visitRows';
 
 function StatusNotice({ visit }: { visit: Visit }): ReactElement | null {
@@ -93,7 +94,7 @@ export default function VisitNotices({
             variant="primary"
             icon={message.read ? MessageSquare : MessageSquareDot}
             title={formatMessageTitle(message, visit.date)}
-            message={message.body}
+            message={getMessageText(message)}
           />
         </Touchable>
       ))}
