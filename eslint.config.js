@@ -21,7 +21,7 @@ const ALLOWED_IMPORTS = {
   domain: [],
 };
 
-const FEATURES = ['auth', 'jobs', 'round', 'payments', 'messages', 'calendar', 'settings'];
+const FEATURES = ['auth', 'jobs', 'round', 'payments', 'messages', 'calendar', 'settings', 'undo'];
 
 const EXTRA_PATTERNS = {
   features: [

@@ -28,6 +28,11 @@ export function getShortAddress(customer: Customer | undefined, lineCount = 1): 
   return getAddressLines(customer).slice(0, lineCount).join(', ') || 'No address';
 }
 
+/** Names a visit in a sentence: its address, or its customer when there is no address. */
+export function getVisitName(customer: Customer | undefined): string {
+  return customer?.address ? getShortAddress(customer) : getCustomerName(customer);
+}
+
 /** Usually the postcode. Null when the address has only one line. */
 export function getLastAddressLine(customer: Customer | undefined): string | null {
   return getAddressLines(customer).slice(1).at(-1) ?? null;

@@ -106,16 +106,6 @@ export const selectPaymentHistory = createSelector(
   },
 );
 
-/** The customer's payment that can still be undone. */
-export function selectUndoablePayment(
-  state: AccountState,
-  customerId: string,
-): OutboxItem<'recordPayment'> | undefined {
-  return selectPaymentItems(state).find(
-    item => item.action_id === state.undoableActionId && item.payload.customer_id === customerId,
-  );
-}
-
 /** The `[paymentId, attempt]` entries whose payment is neither in the outbox nor on the server. */
 export const selectUnrecordedCardAttempts = createSelector(
   [

@@ -4,17 +4,12 @@ import type { Customer, Visit } from '../../domain/documents';
 import type { MoneyFormatter } from '../../hooks/useMoneyFormatter';
 import type { AccountState } from '../../store/accountStore';
 import type { StatusVariant } from '../../theme';
-import { getCustomerName, getShortAddress } from '../../utils/customers';
+import { getVisitName } from '../../utils/customers';
 import { formatDate } from '../../utils/dateText';
 
 export interface StatusLabel {
   label: string;
   variant: StatusVariant;
-}
-
-/** Names a visit in a sentence: its address, or its customer when there is no address. */
-export function getVisitName(customer: Customer | undefined): string {
-  return customer?.address ? getShortAddress(customer) : getCustomerName(customer);
 }
 
 export function selectVisitName(state: AccountState, customerId: string): string {

@@ -10,7 +10,8 @@ import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import type { QueryStatus } from '../../../store/syncSelectors';
 import { formatDate } from '../../../utils/dateText';
 import { JobRow } from '../../jobs';
-import { VisitRow, VisitUndoBar, type VisitRowData } from '../../round';
+import { VisitRow, type VisitRowData } from '../../round';
+import { ActionUndoBar } from '../../undo';
 import { getNextStep } from '../calendarText';
 import DayHeader from '../components/DayHeader';
 import WeekCard from '../components/WeekCard';
@@ -109,7 +110,7 @@ export default function CalendarView({
         contentContainerStyle={styles.content}
       />
       <FloatingFooter>
-        <VisitUndoBar />
+        <ActionUndoBar />
       </FloatingFooter>
     </Screen>
   );

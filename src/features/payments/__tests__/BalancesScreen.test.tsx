@@ -92,6 +92,17 @@ test('opens a customer’s payment history', async () => {
   expect(screen.getByText('£72 owed')).toBeOnTheScreen();
 });
 
+test('restores a customer when the payment that removed them is undone', async () => {
+  await renderBalances();
+  for (const name of [/Graham Pike/, 'Take payment', 'Record £72 cash', 'Back']) {
+    await pressButton(name);
+  }
+
+  await pressButton('Undo');
+
+  expect(queryRow(/Graham Pike/)).toHaveTextContent(/£72/);
+});
+
 test('shows the empty state when no customer has a balance', async () => {
   await renderBalances({ scenario: { profile: scenario.profile } });
 

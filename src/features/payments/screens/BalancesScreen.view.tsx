@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { Button, EmptyState, IconCircle, Screen } from '../../../components/ui';
+import { Button, EmptyState, FloatingFooter, IconCircle, Screen } from '../../../components/ui';
 import type { QueryStatus } from '../../../store/syncSelectors';
 import { formatCount } from '../../../utils/text';
+import { ActionUndoBar } from '../../undo';
 import BalanceRow from '../components/BalanceRow';
 import BalanceSummaryCard from '../components/BalanceSummaryCard';
 import CardAttemptNotice from '../components/CardAttemptNotice';
@@ -107,6 +108,9 @@ export default function BalancesView(props: BalancesViewProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
+      <FloatingFooter>
+        <ActionUndoBar />
+      </FloatingFooter>
     </Screen>
   );
 }

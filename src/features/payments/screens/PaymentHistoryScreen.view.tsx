@@ -17,10 +17,10 @@ import {
 import type { QueryStatus } from '../../../store/syncSelectors';
 import { getCustomerName } from '../../../utils/customers';
 import { getRejectionText } from '../../../utils/rejectionText';
+import { ActionUndoBar } from '../../undo';
 import CustomerBalanceCard from '../components/CustomerBalanceCard';
 import PaymentListStatus from '../components/PaymentListStatus';
 import PaymentRow from '../components/PaymentRow';
-import PaymentUndoBar from '../components/PaymentUndoBar';
 import UnpaidCharges from '../components/UnpaidCharges';
 import type { PaymentHistory } from '../selectors';
 import { styles } from './PaymentHistoryScreen.styles';
@@ -108,7 +108,7 @@ export default function PaymentHistoryView(props: PaymentHistoryViewProps): Reac
           contentContainerStyle={styles.content}
         />
         <FloatingFooter>
-          <PaymentUndoBar customerId={customer.id} />
+          <ActionUndoBar />
         </FloatingFooter>
       </View>
       <ActionBar>

@@ -1,8 +1,8 @@
 import { buildVisit } from '../../../../dev/data/builders';
 import { buildCompleteVisit, buildRecordPayment } from '../../../../dev/data/mutationBuilders';
 import { flushMicrotasks } from '../../../../dev/harness/FakePhone';
+import { startDay } from '../../../../tests/support/startDay';
 import { createRunState, reduceRunState } from '../runState';
-import { startDay } from './startDay';
 
 /** Opens Run mode on visits with the ids visit-1, visit-2 and so on, and follows the store. */
 async function startRun(statuses, requestedVisitId) {

@@ -1,7 +1,7 @@
 import { buildMessage } from '../../../../dev/data/builders';
 import { flushMicrotasks } from '../../../../dev/harness/FakePhone';
+import { startDay } from '../../../../tests/support/startDay';
 import { selectRoundToday, selectRunMode } from '../selectors';
-import { startDay } from './startDay';
 
 const TODAY = '2027-01-12';
 

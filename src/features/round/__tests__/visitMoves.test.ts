@@ -1,7 +1,7 @@
 import { buildVisit } from '../../../../dev/data/builders';
 import { buildCompleteVisit } from '../../../../dev/data/mutationBuilders';
+import { startDay } from '../../../../tests/support/startDay';
 import { buildVisitMoves, getMoveDateError, getMoveDates } from '../visitMoves';
-import { startDay } from './startDay';
 
 const TODAY = '2027-01-12';
 

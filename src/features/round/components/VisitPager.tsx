@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Stack, Text, Touchable } from '../../../components/ui';
 import { SIZES, SPACING } from '../../../theme';
+import { getVisitName } from '../../../utils/customers';
 import type { VisitRowData } from '../visitRows';
-import { getVisitName } from '../visitText';
 
 interface PagerButtonProps {
   label: 'Previous' | 'Next';

@@ -11,10 +11,10 @@ import {
 } from '../../../components/ui';
 import type { Visit } from '../../../domain/documents';
 import { formatCount } from '../../../utils/text';
+import { ActionUndoBar } from '../../undo';
 import SummaryHeader from '../components/SummaryHeader';
 import SummaryRow from '../components/SummaryRow';
 import TakingsCard from '../components/TakingsCard';
-import VisitUndoBar from '../components/VisitUndoBar';
 import type { DaySummaryData, SummaryRowData } from '../selectors';
 import { styles } from './DaySummaryScreen.styles';
 
@@ -71,7 +71,7 @@ export default function DaySummaryView({
           maintainVisibleContentPosition={{ disabled: true }}
         />
         <FloatingFooter>
-          <VisitUndoBar onUndo={onUndo} />
+          <ActionUndoBar onUndo={onUndo} />
         </FloatingFooter>
       </Stack>
       <ActionBar>

@@ -15,11 +15,11 @@ import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { SIZES } from '../../../theme';
 import { formatLongDate } from '../../../utils/dateText';
 import { CardAttemptNotice } from '../../payments';
+import { ActionUndoBar } from '../../undo';
 import DayCard from '../components/DayCard';
 import OpenDayButton from '../components/OpenDayButton';
 import OverdueCard from '../components/OverdueCard';
 import VisitList from '../components/VisitList';
-import VisitUndoBar from '../components/VisitUndoBar';
 import { getNextStep } from '../nextStep';
 import type { RoundTodayData } from '../selectors';
 import { styles } from './RoundTodayScreen.styles';
@@ -117,7 +117,7 @@ export default function RoundTodayView({
           onScroll={handleScroll}
         />
         <FloatingFooter>
-          <VisitUndoBar onUndo={onUndo} />
+          <ActionUndoBar onUndo={onUndo} />
           {isDayCardScrolledAway && rows.length > 0 && (
             <OpenDayButton
               day={day}

@@ -13,6 +13,8 @@ import {
 import VanIllustration from '../../../components/VanIllustration';
 import type { Visit } from '../../../domain/documents';
 import { SPACING } from '../../../theme';
+import { getVisitName } from '../../../utils/customers';
+import { ActionUndoBar } from '../../undo';
 import ContactButtons from '../components/ContactButtons';
 import RemovedVisitNotice from '../components/RemovedVisitNotice';
 import RouteMap from '../components/RouteMap';
@@ -23,10 +25,8 @@ import VisitActionBar, { type VisitActionHandlers } from '../components/VisitAct
 import VisitHeadline from '../components/VisitHeadline';
 import VisitNotices from '../components/VisitNotices';
 import VisitPager from '../components/VisitPager';
-import VisitUndoBar from '../components/VisitUndoBar';
 import type { RunModeData } from '../selectors';
 import type { VisitRowData } from '../visitRows';
-import { getVisitName } from '../visitText';
 import { PANEL_OVERLAP, useStyles } from './RunModeScreen.styles';
 
 interface RunModeViewProps extends VisitActionHandlers {
@@ -123,7 +123,7 @@ function VisitView({ row, ...props }: RunModeViewProps & { row: VisitRowData }):
           />
         </ScrollView>
         <FloatingFooter>
-          <VisitUndoBar onUndo={props.onUndo} />
+          <ActionUndoBar onUndo={props.onUndo} />
         </FloatingFooter>
       </View>
       {/* The key cancels a press that began on the previous visit and is released on this one. */}

@@ -1,5 +1,5 @@
-import { buildDayScenario } from '../../../../dev/data/dayScenario';
-import { FakePhone } from '../../../../dev/harness/FakePhone';
+import { buildDayScenario } from '../../dev/data/dayScenario';
+import { FakePhone } from '../../dev/harness/FakePhone';
 
 let currentPhone: FakePhone | undefined;
 

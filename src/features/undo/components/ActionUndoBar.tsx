@@ -18,13 +18,13 @@ const ICONS: Record<UndoableAction['kind'], LucideIcon> = {
   moveVisit: CalendarDays,
 };
 
-interface VisitUndoBarProps {
+interface ActionUndoBarProps {
   /** Called after undoing an action that concerned exactly one visit. */
   onUndo?: (visitId: string) => void;
 }
 
 /** Describes and undoes the held action, whichever screen enqueued it. */
-export default function VisitUndoBar({ onUndo }: VisitUndoBarProps): ReactElement | null {
+export default function ActionUndoBar({ onUndo }: ActionUndoBarProps): ReactElement | null {
   const undoAction = useUndoAction();
   const action = useAccountState(useShallow(selectUndoableAction));
   // Covered screens stay mounted, and each one's bar would announce the action again.

@@ -4,8 +4,8 @@ import {
   buildRecordPayment,
   buildSkipVisit,
 } from '../../../../dev/data/mutationBuilders';
+import { startDay } from '../../../../tests/support/startDay';
 import { selectUndoableAction } from '../undoableAction';
-import { startDay } from './startDay';
 
 function buildTransfer(visit) {
   return buildRecordPayment({ id: visit.customer_id }, { visit_id: visit.id, method: 'transfer' });

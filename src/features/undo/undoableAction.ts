@@ -2,9 +2,8 @@ import { formatMoney } from '../../domain/money';
 import type { PayloadOf } from '../../domain/mutations/mutation';
 import type { OutboxItem } from '../../domain/outbox';
 import type { AccountState } from '../../store/accountStore';
-import { getCustomerName } from '../../utils/customers';
+import { getCustomerName, getVisitName } from '../../utils/customers';
 import { formatDayName } from '../../utils/dateText';
-import { getVisitName } from './visitText';
 
 const UNDOABLE_KINDS = ['completeVisit', 'recordPayment', 'skipVisit', 'moveVisit'] as const;
 

@@ -1,0 +1,1 @@
+export { default as ActionUndoBar } from './components/ActionUndoBar';
