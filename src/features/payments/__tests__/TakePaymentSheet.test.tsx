@@ -70,7 +70,7 @@ describe('the amount', () => {
     ['12.505', 'Use two decimal places at most, like 12.50.'],
     ['ten', 'Use numbers only, like 12.50.'],
     ['€12', 'That’s another currency. Enter the amount in £.'],
-  ])('%j is refused with %j', async (text, expectedMessage) => {
+  ])('%j is rejected with %j', async (text, expectedMessage) => {
     const phone = await renderSheet();
 
     await enterText('Amount', text);
@@ -109,6 +109,26 @@ describe('a scheduled visit', () => {
     expect(phone.getState().outbox).toMatchObject([
       { kind: 'recordPayment', payload: { visit_id: null } },
     ]);
+  });
+});
+
+describe('a customer with no earlier balance', () => {
+  test('gets no switch for the visit', async () => {
+    await renderSheet({ preparePhone: phone => setServerBalance(phone, 0) });
+
+    expect(screen.getByText('Marks this stop done')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
+  test('is asked for the price of a skipped visit', async () => {
+    await renderSheet({
+      preparePhone(phone) {
+        setServerBalance(phone, 0);
+        return phone.enqueueAction([buildSkipVisit(visit)]);
+      },
+    });
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20.00');
   });
 });
 

@@ -47,12 +47,22 @@ export default function AmountDueCard({
 }: AmountDueCardProps): ReactElement {
   const styles = useStyles();
   const today = useAccountState(state => state.today);
-  const hasSwitch = visit !== null && isVisitUncharged(visit);
-  const hasVisitRow = hasSwitch || visitPence > 0;
-  const visitTitle =
-    visit && visit.date !== today
-      ? `Clean on ${formatChargeDate(visit.date, today)}`
-      : 'Today’s clean';
+  const isUncharged = visit !== null && isVisitUncharged(visit);
+  const hasVisitRow = isUncharged || visitPence > 0;
+  // Without otherPence, excluding the visit would leave nothing to pay.
+  const hasSwitch = isUncharged && (otherPence > 0 || !isVisitIncluded);
+  const unchargedSubtitle = isVisitIncluded ? 'Marks this stop done' : 'Left out, not marked done';
+  const visitItem = (
+    <LineItem
+      title={
+        visit && visit.date !== today
+          ? `Clean on ${formatChargeDate(visit.date, today)}`
+          : 'Today’s clean'
+      }
+      subtitle={isUncharged ? unchargedSubtitle : 'Already marked done'}
+      amountPence={visitPence}
+    />
+  );
 
   return (
     <Card variant="flush">
@@ -65,17 +75,13 @@ export default function AmountDueCard({
           onPress={onToggleVisit}
           style={styles.row}
         >
-          <LineItem
-            title={visitTitle}
-            subtitle={isVisitIncluded ? 'Marks this stop done' : 'Left out, not marked done'}
-            amountPence={visitPence}
-          />
+          {visitItem}
           <SwitchIndicator isOn={isVisitIncluded} />
         </Touchable>
       )}
       {hasVisitRow && !hasSwitch && (
         <View accessible style={styles.row}>
-          <LineItem title={visitTitle} subtitle="Already marked done" amountPence={visitPence} />
+          {visitItem}
         </View>
       )}
       {otherPence > 0 && (

@@ -50,7 +50,9 @@ export function usePaymentForm({
   );
   // The payment lowers the balance while the sheet is still visible, so the figures are frozen.
   const [submittedDue, setSubmittedDue] = useState<AmountDue | null>(null);
-  const [isSwitchOn, setIsSwitchOn] = useState(currentDue.visit?.status !== 'skipped');
+  const [isSwitchOn, setIsSwitchOn] = useState(
+    currentDue.visit?.status !== 'skipped' || currentDue.otherPence === 0,
+  );
   const [typedAmount, setTypedAmount] = useState<string | null>(null);
   const [parseError, setParseError] = useState<string | null>(null);
   const [method, setMethod] = useState<PaymentMethod>('cash');
