@@ -3,6 +3,7 @@ import {
   advanceTime,
   enterText,
   pressButton,
+  pressControl,
   restartApp,
   runAndSettle,
 } from '../../../../tests/support/renderApp';
@@ -124,6 +125,42 @@ test('the live summary gives the counts and the money', async () => {
 
   expect(screen.getByText('2 done · 1 skipped · 1 moved')).toBeOnTheScreen();
   expect(screen.getByText('£20 collected · £14 owed')).toBeOnTheScreen();
+});
+
+describe('a card payment', () => {
+  async function startCharge(samples) {
+    const { phone } = await renderRunMode(samples);
+    await pressButtons('Take payment');
+    await pressControl('radio', 'Card');
+    await pressButtons('Charge £20 to card');
+    return phone.paymentGateway;
+  }
+
+  test('that is approved advances without offering Undo', async () => {
+    const gateway = await startCharge(2);
+
+    await runAndSettle(() => gateway.approveCharge());
+
+    expect(getHeading('2 Mill Lane')).toBeOnTheScreen();
+    expect(queryButton('Undo')).toBeNull();
+  });
+
+  test('at the last visit opens the summary', async () => {
+    const gateway = await startCharge(1);
+
+    await runAndSettle(() => gateway.approveCharge());
+
+    expect(screen.getByText('Card £20')).toBeOnTheScreen();
+  });
+
+  test('that is declined leaves the visit scheduled', async () => {
+    const gateway = await startCharge(2);
+
+    await runAndSettle(() => gateway.declineCharge());
+    await pressButtons('Close');
+
+    expect(screen.getByText('0 done')).toBeOnTheScreen();
+  });
 });
 
 describe('a double tap', () => {
