@@ -83,8 +83,8 @@ const TODAY_SAMPLES: CustomerSample[] = [
   { name: 'Siobhán O’Neill', street: '19 Shaftesbury Avenue', pricePence: 2400 },
 ];
 
-/** Each is the first stop of one of the coming days. */
-const DEBTOR_SAMPLES: CustomerSample[] = [
+/** Each is the first visit of one of the coming days. */
+const UNPAID_SAMPLES: CustomerSample[] = [
   { name: 'Lee Barnes', street: '2 Davies Avenue', pricePence: 3000, unpaidAges: [27] },
   {
     name: 'Graham Pike',
@@ -188,7 +188,7 @@ function addDay(
   });
 }
 
-/** A window cleaner in Leeds with four weeks of work. Today's 12 stops come first in each list. */
+/** A window cleaner in Leeds with four weeks of work. Today's 12 visits come first in each list. */
 export function buildRoundScenario(today = getToday()): RoundScenario {
   const scenario: RoundScenario = {
     profile: buildProfile({ name: 'Sam Carter', role: 'round' }),
@@ -198,14 +198,14 @@ export function buildRoundScenario(today = getToday()): RoundScenario {
     payments: [],
     messages: [],
   };
-  const remainingDebtors = [...DEBTOR_SAMPLES];
+  const unusedUnpaidSamples = [...UNPAID_SAMPLES];
 
   addDay(scenario, { date: today, roundIndex: 0, samples: TODAY_SAMPLES }, today);
   listOtherWeekdays(today, -10, 17).forEach((date, dayIndex) => {
-    const debtor = date > today ? remainingDebtors.shift() : undefined;
+    const unpaidSample = date > today ? unusedUnpaidSamples.shift() : undefined;
     const samples = Array.from(
       { length: pickCyclic(VISIT_COUNTS, dayIndex) },
-      (_, index) => (index === 0 && debtor) || {},
+      (_, index) => (index === 0 && unpaidSample) || {},
     );
     addDay(scenario, { date, roundIndex: dayIndex + 1, samples }, today);
   });

@@ -4,7 +4,7 @@ import type { Charge, Customer } from './documents';
 const MAX_BALANCE_ENTRY_COUNT = 20;
 
 export interface BalanceBreakdown {
-  /** The part of balance_pence that no charge explains. It counts as the oldest debt. */
+  /** The part of balance_pence that no charge explains. It counts as the oldest charge. */
   undatedPence: number;
   /** The unpaid part of each charge, oldest first. */
   charges: Charge[];
@@ -56,7 +56,7 @@ export function addCharge(customer: Customer, charge: Charge, entryIds: string[]
   };
 }
 
-/** Settles the charge of `payment.visit_id` first, then the oldest debt. */
+/** Settles the charge of `payment.visit_id` first, then the oldest charge. */
 export function subtractPayment(
   customer: Customer,
   payment: { id: string; visit_id: string | null; amount_pence: number },
@@ -77,7 +77,7 @@ export function subtractPayment(
 
 /**
  * The unpaid part of a done visit, or null when it is unknown: the visit has no listed charge, but
- * the customer has undated debt that may include it.
+ * the customer has an undated balance that may include it.
  */
 export function getVisitUnpaidPence(customer: Customer, visitId: string): number | null {
   const { undatedPence, charges } = reconcileBalance(customer);

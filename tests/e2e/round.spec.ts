@@ -17,7 +17,7 @@ function getHeading(page, name) {
 }
 
 /** Waits for the card of visit `visitNumber`, then clicks each button. */
-async function workVisit(page, visitNumber, ...buttonNames) {
+async function clickVisitButtons(page, visitNumber, ...buttonNames) {
   await expect(getHeading(page, `${visitNumber} Mill Lane`)).toBeVisible();
   for (const name of buttonNames) {
     await getButton(page, name).click();
@@ -52,20 +52,20 @@ test('signing in with a round account opens Today with that day’s visits', asy
   await expect(getVisitRows(page)).toHaveText([/2 Mill Lane/, /1 Mill Lane/]);
 });
 
-test('two done and one skipped of five shows those counts and stop 4', async ({ page }) => {
+test('two done and one skipped of five shows those counts and visit 4', async ({ page }) => {
   await signInToScenario(page, buildDayScenario(5));
 
   await getButton(page, 'Start day').click();
-  await workVisit(page, 1, 'Done');
-  await workVisit(page, 2, 'Done');
-  await workVisit(page, 3, 'Skip', 'Gate locked');
+  await clickVisitButtons(page, 1, 'Done');
+  await clickVisitButtons(page, 2, 'Done');
+  await clickVisitButtons(page, 3, 'Skip', 'Gate locked');
 
   await expect(getVisibleText(page, '2 done · 1 skipped')).toBeVisible();
   await expect(getButton(page, 'Stop 4 of 5')).toBeVisible();
   await expect(getHeading(page, '4 Mill Lane')).toBeVisible();
 });
 
-test('Move remaining puts the stops on tomorrow in order and shows them as moved', async ({
+test('Move remaining puts the visits on tomorrow in order and shows them as moved', async ({
   page,
 }) => {
   const tomorrow = addCalendarDays(getToday(), 1);
@@ -91,12 +91,12 @@ test('a round worked to its summary leaves the right balances', async ({ page })
   const profile = await signInToScenario(page, scenario);
 
   await getButton(page, 'Start day').click();
-  await workVisit(page, 1, 'Done + £20 cash');
-  await workVisit(page, 2, 'Change price, £20');
+  await clickVisitButtons(page, 1, 'Done + £20 cash');
+  await clickVisitButtons(page, 2, 'Change price, £20');
   await page.getByRole('textbox', { name: 'Price today' }).fill('8');
   await getButton(page, 'Use this price').click();
   await getButton(page, 'Done').click();
-  await workVisit(page, 3, 'Skip', 'Dog out');
+  await clickVisitButtons(page, 3, 'Skip', 'Dog out');
 
   await expect(getHeading(page, 'That’s the round done')).toBeVisible();
   await expect(page.getByLabel('£20 collected')).toBeVisible();
@@ -109,7 +109,7 @@ test('a round worked to its summary leaves the right balances', async ({ page })
   ]);
 });
 
-test('a 35-stop day worked offline across a restart reaches Firestore exactly', async ({
+test('a 35-visit day worked offline across a restart reaches Firestore exactly', async ({
   page,
 }) => {
   test.slow();
@@ -154,7 +154,7 @@ test('a 35-stop day worked offline across a restart reaches Firestore exactly', 
       await restartApp(page);
       await getButton(page, 'Continue day').click();
     }
-    await workVisit(page, index + 1, ...buttonNames);
+    await clickVisitButtons(page, index + 1, ...buttonNames);
   }
   await expect(getHeading(page, 'That’s the round done')).toBeVisible();
   await expect(getButton(page, 'Offline · 49 to send')).toBeVisible();

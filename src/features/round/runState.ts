@@ -19,7 +19,7 @@ export interface RunState {
   removedVisit: Visit | null;
   /** True once the worker's action has left no visit scheduled today. */
   isFinished: boolean;
-  /** Increases whenever other controls appear under the worker's finger. */
+  /** Increases whenever a second tap at the same position would reach a different control. */
   layoutRevision: number;
 }
 

@@ -2,6 +2,7 @@ import { createSelector, createStructuredSelector } from 'reselect';
 import { compareStrings } from '../../domain/compare';
 import { addCalendarDays, getDayStart, type CalendarDate } from '../../domain/dates';
 import type { Customer, Visit } from '../../domain/documents';
+import { findDayPayments, getPaymentTotals } from '../../domain/paymentTotals';
 import { buildWeekQuery, CUSTOMERS_QUERY } from '../../domain/queries';
 import {
   findScheduledVisit,
@@ -10,7 +11,6 @@ import {
   isVisitScheduled,
   sortVisits,
 } from '../../domain/schedule';
-import { findDayPayments, getDayTakings } from '../../domain/takings';
 import type { AccountState } from '../../store/accountStore';
 import { selectMessages } from '../../store/messageSelectors';
 import {
@@ -48,9 +48,9 @@ const selectDayPayments = createSelector(
   findDayPayments,
 );
 
-const selectDayTakings = createSelector(
+const selectPaymentTotals = createSelector(
   [selectDayVisits, (state: AccountState) => state.documents.customers, selectDayPayments],
-  getDayTakings,
+  getPaymentTotals,
 );
 
 /** Undefined when the day has no scheduled visit. */
@@ -119,18 +119,18 @@ export const selectRunMode = createSelector(
     selectDayQueryStatus,
     selectVisitRows,
     selectDayProgress,
-    selectDayTakings,
+    selectPaymentTotals,
     selectRecentMessages,
     (_state: AccountState, _date: CalendarDate, visitId: string | undefined) => visitId,
   ],
-  (queryStatus, rows, progress, takings, messages, visitId) => {
+  (queryStatus, rows, progress, paymentTotals, messages, visitId) => {
     const index = rows.findIndex(row => row.visit.id === visitId);
     const currentRow = rows[index];
     return {
       queryStatus,
       rows,
       progress,
-      takings,
+      paymentTotals,
       currentRow,
       previousRow: rows[index - 1],
       nextRow: rows[index + 1],
@@ -156,7 +156,7 @@ const selectSkippedVisits = createSelector([selectDayVisits], visits =>
 );
 
 const selectSummaryRows = createSelector(
-  [selectDayTakings, selectSkippedVisits, (state: AccountState) => state.documents.customers],
+  [selectPaymentTotals, selectSkippedVisits, (state: AccountState) => state.documents.customers],
   ({ unpaidVisits }, skippedVisits, customers): SummaryRowData[] => {
     const groups = [
       unpaidVisits.map(({ visit, unpaidPence }) => ({ visit, amountPence: unpaidPence })),
@@ -178,7 +178,7 @@ const selectSummaryRows = createSelector(
 export const selectDaySummary = createStructuredSelector({
   date: selectDate,
   progress: selectDayProgress,
-  takings: selectDayTakings,
+  paymentTotals: selectPaymentTotals,
   rows: selectSummaryRows,
   skippedVisits: selectSkippedVisits,
 });

@@ -116,7 +116,7 @@ describe('the list', () => {
     expect(screen.getByText('Older replies will load when you have signal.')).toBeVisible();
   });
 
-  test('promises no older messages when the first page is not full', async () => {
+  test('mentions no older messages when the first page is not full', async () => {
     await renderMessages({ documents: { messages: buildMessages(49) }, network: 'offline' });
 
     await scrollToEnd();

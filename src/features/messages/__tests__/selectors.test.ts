@@ -37,7 +37,7 @@ test.each([
   ['2027-01-11', 'Yesterday'],
   ['2027-01-08', 'Fri 8 Jan'],
   ['2026-01-08', 'Thu 8 Jan 2026'],
-])('heads %s as %p', (date, expectedHeading) => {
+])('formats the heading of %s as %p', (date, expectedHeading) => {
   expect(formatDayHeading(date, '2027-01-12')).toBe(expectedHeading);
 });
 

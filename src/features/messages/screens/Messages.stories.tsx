@@ -19,11 +19,11 @@ export const Offline = defineAppStory({ ...options, network: 'offline' });
 
 export const Empty = defineAppStory({ ...options, scenario: { profile: scenario.profile } });
 
-export const FirstLoad = defineAppStory({ ...options, overrideServices: STALLED_LISTENERS });
+export const Loading = defineAppStory({ ...options, overrideServices: STALLED_LISTENERS });
 
 export const NotDownloaded = defineAppStory({ ...options, network: 'neverConnected' });
 
-export const LoadError = defineAppStory({ ...options, overrideServices: FAILING_LISTENERS });
+export const LoadFailed = defineAppStory({ ...options, overrideServices: FAILING_LISTENERS });
 
 export const OlderMessageStates = defineAppStory({
   scenario,

@@ -164,7 +164,7 @@ describe('a charge interrupted by a restart', () => {
     ]);
   });
 
-  test('refuses a reference above the length limit', async () => {
+  test('rejects a reference above the length limit', async () => {
     await enterText('Card reference (optional)', 'x'.repeat(256));
 
     expect(screen.getByRole('alert')).toHaveTextContent('Use 255 characters at most.');

@@ -18,7 +18,7 @@ test('follows the last visit, with the done, skipped and moved counts', async ()
   expect(screen.getByLabelText('0 moved')).toBeOnTheScreen();
 });
 
-test('gives the amounts collected and owed', async () => {
+test('gives the collected and unpaid amounts', async () => {
   await renderRunMode([UNPAID_VISIT, {}]);
 
   await pressButtons('Done + £20 cash');
@@ -27,7 +27,7 @@ test('gives the amounts collected and owed', async () => {
   expect(screen.getByLabelText('£14 owed from today')).toBeOnTheScreen();
 });
 
-test('takes a payment from a customer who is still to pay, and lists it by method', async () => {
+test('takes a payment from a customer with an unpaid visit', async () => {
   await renderSummary([UNPAID_VISIT]);
 
   await pressButtons(/Customer 1/);

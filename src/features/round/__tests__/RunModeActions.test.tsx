@@ -39,7 +39,7 @@ describe('Done', () => {
     expect(haptics.playSuccess).toHaveBeenCalledTimes(1);
   });
 
-  test('with cash records the price of this visit and leaves older debt', async () => {
+  test('with cash records the price of this visit and leaves the earlier balance', async () => {
     const { phone } = await renderRunMode([{ id: 'first', customer: { balance_pence: 1800 } }, {}]);
 
     await pressButtons('Done + £20 cash');
@@ -82,7 +82,7 @@ describe.each([
   ['Skip', ['Skip', 'Gate locked']],
   ['Move', ['Move', 'Move 1 stop to tomorrow']],
   ['Take payment', ['Take payment', 'Record £20 cash']],
-])('%s', (_name, buttonNames) => {
+])('%s', (_actionName, buttonNames) => {
   test('advances to the next scheduled visit', async () => {
     await renderRunMode([{}, { status: 'done' }, {}]);
 
@@ -118,7 +118,7 @@ test('Undo of an action on another day’s visit leaves the card where it is', a
   expect(getHeading('1 Mill Lane')).toBeOnTheScreen();
 });
 
-test('the live summary gives the counts and the money', async () => {
+test('the live summary gives the counts and the amounts', async () => {
   await renderRunMode([{ status: 'skipped' }, { status: 'moved' }, {}, { price_pence: 1400 }, {}]);
 
   await pressButtons('Done + £20 cash', 'Done');
@@ -249,7 +249,7 @@ describe('Skip', () => {
     },
   );
 
-  test('is refused when a preset makes the typed reason too long', async () => {
+  test('is rejected when a preset makes the typed reason too long', async () => {
     const { phone } = await renderRunMode(2);
 
     await pressButtons('Skip');
@@ -260,7 +260,7 @@ describe('Skip', () => {
     expect(phone.getState().outbox).toEqual([]);
   });
 
-  test('does not stop the visit from being moved later', async () => {
+  test('does not prevent the visit from being moved later', async () => {
     await renderRunMode([{ status: 'skipped' }, {}]);
 
     await pressButtons(/^Previous/, 'Move', 'Move 1 stop to tomorrow');
@@ -289,7 +289,7 @@ describe('a changed price', () => {
     });
   });
 
-  test('leaves no debt when it is paid in cash', async () => {
+  test('leaves no balance when it is paid in cash', async () => {
     const { phone } = await renderRunMode(2);
 
     await changePrice('8,50');

@@ -5,7 +5,7 @@ import { restartApp, runAndSettle } from '../../../../tests/support/renderApp';
 import { getHeading, pressButtons, queryButton, renderRunMode } from './renderDay';
 
 describe('the card', () => {
-  test('shows the older debt and the access notes', async () => {
+  test('shows the earlier balance and the access notes', async () => {
     await renderRunMode([{ customer: { balance_pence: 1800, access_notes: 'Gate code 4471' } }]);
 
     expect(screen.getByText('+ £18 from before')).toBeOnTheScreen();

@@ -45,7 +45,7 @@ describe('after an action of the worker', () => {
     expect((await getRun()).isFinished).toBe(true);
   });
 
-  test('stays on the visit when a payment settles only older debt', async () => {
+  test('stays on the visit when a payment settles only the earlier balance', async () => {
     const { phone, customers, getRun } = await startRun(THREE_SCHEDULED);
 
     await phone.enqueueAction([buildRecordPayment(customers[0])]);

@@ -18,7 +18,7 @@ test('the overdue visits are the scheduled ones of earlier days, oldest first', 
   expect(overdueVisits.map(visit => visit.id)).toEqual(['november', 'yesterday']);
 });
 
-test('the next work day passes over a day whose visits have all moved', async () => {
+test('the next work day skips a day whose visits have all moved', async () => {
   const { phone } = await startDay([
     { date: '2027-01-18' },
     { date: '2027-01-13', status: 'moved' },

@@ -4,7 +4,7 @@ import { getBalanceLabels, getStatusLabel } from '../visitText';
 
 const formatPounds = amountPence => formatMoney(amountPence, 'GBP');
 
-function buildDebtor(visitId, amountPence) {
+function buildCustomerWithCharge(visitId, amountPence) {
   return buildCustomer({
     balance_pence: amountPence,
     unpaid_charges: [{ visit_id: visitId, date: '2027-01-12', amount_pence: amountPence }],
@@ -13,10 +13,10 @@ function buildDebtor(visitId, amountPence) {
 
 test.each([
   ['Paid', { status: 'done' }, buildCustomer()],
-  ['Owes £5', { status: 'done' }, buildDebtor('today', 500)],
+  ['Owes £5', { status: 'done' }, buildCustomerWithCharge('today', 500)],
   ['No charge', { status: 'done', price_pence: 0 }, buildCustomer()],
   ['Done', { status: 'done' }, undefined],
-  ['+ £18 from before', { status: 'scheduled' }, buildDebtor('older', 1800)],
+  ['+ £18 from before', { status: 'scheduled' }, buildCustomerWithCharge('older', 1800)],
   ['Skipped', { status: 'skipped' }, buildCustomer()],
   ['Moved to Thu 14', { status: 'moved', moved_to: '2027-01-14' }, buildCustomer()],
   ['Moved to Tue 9 Feb', { status: 'moved', moved_to: '2027-02-09' }, buildCustomer()],
@@ -27,7 +27,7 @@ test.each([
   expect(getStatusLabel(visit, customer, formatPounds).label).toBe(expected);
 });
 
-test('a done visit is not labelled paid while its customer has undated debt', () => {
+test('a done visit is not labelled paid while its customer has an undated balance', () => {
   const customer = buildCustomer({ balance_pence: 1800 });
 
   expect(getStatusLabel(buildVisit({ status: 'done' }), customer, formatPounds).label).toBe(
@@ -35,10 +35,10 @@ test('a done visit is not labelled paid while its customer has undated debt', ()
   );
 });
 
-test('the balance labels of a paid visit include the older debt', () => {
+test('the balance labels of a paid visit include the earlier balance', () => {
   const labels = getBalanceLabels(
     buildVisit({ status: 'done' }),
-    buildDebtor('older', 1800),
+    buildCustomerWithCharge('older', 1800),
     formatPounds,
   );
 

@@ -4,7 +4,7 @@ import type { Visit } from '../../../domain/documents';
 import { useAccountState } from '../../../store/accountStore';
 import { selectVisitName } from '../visitText';
 
-/** Stays until the card changes, because the phone may be in a pocket when the visit is removed. */
+/** Persists until the card changes, because a toast would expire while the screen is unwatched. */
 export default function RemovedVisitNotice({ visit }: { visit: Visit }): ReactElement {
   const visitName = useAccountState(state => selectVisitName(state, visit.customer_id));
   const message = `The office took ${visitName} off today’s round.`;

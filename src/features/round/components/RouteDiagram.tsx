@@ -15,7 +15,7 @@ interface RouteDiagramProps {
   height: number;
 }
 
-/** Takes the map's place: the current visit and its neighbours on a line. Decorative. */
+/** The map's fallback: the current visit and its neighbours on a line. Decorative. */
 export default function RouteDiagram({
   rows,
   currentIndex,

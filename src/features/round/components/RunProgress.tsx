@@ -9,7 +9,7 @@ import DayProgressBar from './DayProgressBar';
 
 export default function RunProgress({ data }: { data: RunModeData }): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const { rows, progress, takings, currentRow } = data;
+  const { rows, progress, paymentTotals, currentRow } = data;
   const { done, skipped, moved } = progress.counts;
   return (
     <Stack gap={SPACING.controlGap}>
@@ -28,7 +28,7 @@ export default function RunProgress({ data }: { data: RunModeData }): ReactEleme
           ])}
         </Text>
         <Text variant="secondary">
-          {`${formatMoney(takings.collectedPence)} collected · ${formatMoney(takings.unpaidPence)} owed`}
+          {`${formatMoney(paymentTotals.collectedPence)} collected · ${formatMoney(paymentTotals.unpaidPence)} owed`}
         </Text>
       </Stack>
     </Stack>

@@ -5,8 +5,8 @@ import { useAccountState } from '../../../store/accountStore';
 import { showToast } from '../../../utils/toast';
 
 /**
- * Returns to Today once `date` has ended, so that the new day's first visit never takes the place
- * of the current one. It waits for an open sheet, which may be charging a card.
+ * Returns to Today once `date` has ended, so that the new day's first visit never replaces the
+ * current one. It waits for an open sheet, which may be charging a card.
  */
 export function useCloseAtMidnight(date: CalendarDate, isSheetOpen: boolean): void {
   const navigation = useNavigation();

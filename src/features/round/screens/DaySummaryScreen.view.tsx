@@ -12,9 +12,9 @@ import {
 import type { Visit } from '../../../domain/documents';
 import { formatCount } from '../../../utils/text';
 import { ActionUndoBar } from '../../undo';
+import PaymentTotalsCard from '../components/PaymentTotalsCard';
 import SummaryHeader from '../components/SummaryHeader';
 import SummaryRow from '../components/SummaryRow';
-import TakingsCard from '../components/TakingsCard';
 import type { DaySummaryData, SummaryRowData } from '../selectors';
 import { styles } from './DaySummaryScreen.styles';
 
@@ -28,7 +28,7 @@ interface DaySummaryViewProps {
 }
 
 export default function DaySummaryView({
-  summary: { date, progress, takings, rows },
+  summary: { date, progress, paymentTotals, rows },
   onPressVisit,
   onMoveSkipped,
   onUndo,
@@ -52,7 +52,7 @@ export default function DaySummaryView({
           ListHeaderComponent={
             <>
               <SummaryHeader date={date} progress={progress} />
-              <TakingsCard takings={takings} />
+              <PaymentTotalsCard paymentTotals={paymentTotals} />
             </>
           }
           ListFooterComponent={

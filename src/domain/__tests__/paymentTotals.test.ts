@@ -1,5 +1,5 @@
 import { buildCustomer, buildPayment, buildVisit, WORKER_ID } from '../../../dev/data/builders';
-import { findDayPayments, getDayTakings } from '../takings';
+import { findDayPayments, getPaymentTotals } from '../paymentTotals';
 
 describe('findDayPayments', () => {
   function isFound(fields, date) {
@@ -21,11 +21,11 @@ describe('findDayPayments', () => {
   });
 });
 
-describe('getDayTakings', () => {
+describe('getPaymentTotals', () => {
   function getUnpaidPence({ customer, status = 'done', payments = [] }) {
     const visit = buildVisit({ id: 'today', status, price_pence: 2000 });
     const customers = new Map([[visit.customer_id, buildCustomer(customer)]]);
-    return getDayTakings([visit], customers, payments).unpaidPence;
+    return getPaymentTotals([visit], customers, payments).unpaidPence;
   }
 
   test('totals the payments by method', () => {
@@ -35,13 +35,13 @@ describe('getDayTakings', () => {
       buildPayment({ method: 'card', amount_pence: 1999 }),
     ];
 
-    expect(getDayTakings([], new Map(), payments)).toMatchObject({
+    expect(getPaymentTotals([], new Map(), payments)).toMatchObject({
       collectedPence: 4249,
       collectedPenceByMethod: { cash: 2250, transfer: 0, card: 1999 },
     });
   });
 
-  test('counts the unpaid part of a done visit and no older debt', () => {
+  test('counts the unpaid part of a done visit and no earlier charge', () => {
     const unpaid_charges = [
       { visit_id: 'older', date: '2026-12-15', amount_pence: 1800 },
       { visit_id: 'today', date: '2027-01-12', amount_pence: 500 },
@@ -54,11 +54,11 @@ describe('getDayTakings', () => {
     expect(getUnpaidPence({ customer: { balance_pence: 1800 }, status: 'skipped' })).toBe(0);
   });
 
-  test('counts undated debt up to the price of a visit with no listed charge', () => {
+  test('counts an undated balance up to the price of a visit with no listed charge', () => {
     expect(getUnpaidPence({ customer: { balance_pence: 3800 } })).toBe(2000);
   });
 
-  test('counts no undated debt for a visit that its own payment covers', () => {
+  test('counts no undated balance for a visit that its own payment covers', () => {
     const payments = [buildPayment({ visit_id: 'today', amount_pence: 2000 })];
 
     expect(getUnpaidPence({ customer: { balance_pence: 1800 }, payments })).toBe(0);

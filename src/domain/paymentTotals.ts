@@ -7,10 +7,10 @@ export interface UnpaidVisit {
   unpaidPence: number;
 }
 
-export interface DayTakings {
+export interface PaymentTotals {
   collectedPence: number;
   collectedPenceByMethod: Record<PaymentMethod, number>;
-  /** The unpaid part of the day's done visits. Excludes older debt. */
+  /** The unpaid part of the day's done visits. Excludes earlier charges. */
   unpaidPence: number;
   unpaidVisits: UnpaidVisit[];
 }
@@ -32,7 +32,7 @@ function sumPayments(payments: readonly Payment[]): number {
   return payments.reduce((total, payment) => total + payment.amount_pence, 0);
 }
 
-/** The most of a customer's undated debt that can belong to `visit`, given its own payments. */
+/** The most of a customer's undated balance that can belong to `visit`, given its own payments. */
 function estimateUnpaidPence(
   visit: Visit,
   customer: Customer,
@@ -42,11 +42,11 @@ function estimateUnpaidPence(
   return Math.min(visit.price_pence - paidPence, reconcileBalance(customer).undatedPence);
 }
 
-export function getDayTakings(
+export function getPaymentTotals(
   visits: readonly Visit[],
   customers: ReadonlyMap<string, Customer>,
   payments: readonly Payment[],
-): DayTakings {
+): PaymentTotals {
   const collectedPenceByMethod = { cash: 0, transfer: 0, card: 0 };
   for (const { method, amount_pence } of payments) {
     collectedPenceByMethod[method] += amount_pence;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, SegmentedBar, Stack, Text } from '../../../components/ui';
 import type { PaymentMethod } from '../../../domain/documents';
-import type { DayTakings } from '../../../domain/takings';
+import type { PaymentTotals } from '../../../domain/paymentTotals';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { SPACING } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
@@ -10,9 +10,13 @@ import { PAYMENT_METHODS } from '../../payments';
 
 const METHOD_ORDER: PaymentMethod[] = ['cash', 'transfer', 'card'];
 
-export default function TakingsCard({ takings }: { takings: DayTakings }): ReactElement {
+export default function PaymentTotalsCard({
+  paymentTotals,
+}: {
+  paymentTotals: PaymentTotals;
+}): ReactElement {
   const formatMoney = useMoneyFormatter();
-  const { collectedPence, collectedPenceByMethod, unpaidPence } = takings;
+  const { collectedPence, collectedPenceByMethod, unpaidPence } = paymentTotals;
   const collected = formatMoney(collectedPence);
   const unpaid = formatMoney(unpaidPence);
   const methodTotals = METHOD_ORDER.filter(method => collectedPenceByMethod[method] > 0).map(
