@@ -23,6 +23,17 @@ const ALLOWED_IMPORTS = {
 
 const FEATURES = ['auth', 'jobs', 'round', 'payments', 'messages', 'calendar', 'settings', 'undo'];
 
+/** Metro does not remove unused exports, so each of these adds hundreds of KB of bytecode. */
+const OVERSIZED_IMPORTS = [
+  { name: 'zod', message: 'Import zod/v3: the root bundles every locale.' },
+  { name: 'date-fns', message: 'Import each function from its own module.' },
+  {
+    name: 'lucide-react-native',
+    allowImportNames: ['LucideIcon'],
+    message: 'Import each icon from its own module.',
+  },
+];
+
 const EXTRA_PATTERNS = {
   features: [
     {
@@ -51,7 +62,7 @@ function buildLayerConfig([layer, allowedLayers]) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [layerPattern, ...(EXTRA_PATTERNS[layer] ?? [])] },
+        { paths: OVERSIZED_IMPORTS, patterns: [layerPattern, ...(EXTRA_PATTERNS[layer] ?? [])] },
       ],
     },
   };

@@ -1,12 +1,17 @@
 import type { DocumentData } from 'firebase-admin/firestore';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createAdminDatabase } from '../../functions/src/adminDatabase';
 import { getToday } from '../../src/domain/dates';
 import type { Profile } from '../../src/domain/documents';
 import { formatMoney } from '../../src/domain/money';
 import { applyBalanceBatch } from '../../src/domain/mutations/balanceBatch';
-import { calendarDateSchema, penceSchema, timeOfDaySchema } from '../../src/domain/schemas';
+import {
+  calendarDateSchema,
+  describeSchemaError,
+  penceSchema,
+  timeOfDaySchema,
+} from '../../src/domain/schemas';
 import { buildJob, buildMessage } from '../data/builders';
 import { buildRecordPayment } from '../data/mutationBuilders';
 import { assignToProfile } from '../data/scenario';
@@ -175,6 +180,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  console.error(error instanceof z.ZodError ? z.prettifyError(error) : error.message);
+  console.error(error instanceof z.ZodError ? describeSchemaError(error) : error.message);
   process.exit(1);
 });

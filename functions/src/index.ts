@@ -1,13 +1,13 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import { z } from 'zod';
 import { profileSchema } from '../../src/domain/documents';
 import {
   applyBalanceBatch,
   balanceRequestSchema,
   type BalanceResponse,
 } from '../../src/domain/mutations/balanceBatch';
+import { describeSchemaError } from '../../src/domain/schemas';
 import { createAdminDatabase } from './adminDatabase';
 
 initializeApp();
@@ -18,7 +18,7 @@ export const applyBalanceMutations = onCall(async ({ auth, data }): Promise<Bala
   }
   const request = balanceRequestSchema.safeParse(data);
   if (!request.success) {
-    throw new HttpsError('invalid-argument', z.prettifyError(request.error));
+    throw new HttpsError('invalid-argument', describeSchemaError(request.error));
   }
 
   // Opened in the handler because the CLI imports this module to discover its functions.

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   allowAbsent,
   calendarDateSchema,
@@ -6,6 +6,7 @@ import {
   penceSchema,
   timeOfDaySchema,
   timestampSchema,
+  type Schema,
 } from './schemas';
 
 export const MAX_NOTES_LENGTH = 2000;
@@ -71,8 +72,8 @@ const photoSchema = z.object({
   ...commonFields,
   job_id: idSchema,
   storage_key: z.string(),
-  width: z.int().positive(),
-  height: z.int().positive(),
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
   taken_at: timestampSchema,
   /** The worker's uid. Null on a photo that the office attached. */
   taken_by: allowAbsent(idSchema),
@@ -94,7 +95,7 @@ const visitSchema = z.object({
   round_id: idSchema,
   customer_id: idSchema,
   date: calendarDateSchema,
-  seq: z.int(),
+  seq: z.number().int(),
   price_pence: penceSchema,
   original_price_pence: allowAbsent(penceSchema),
   status: z.enum(['scheduled', 'done', 'skipped', 'moved']),
@@ -155,7 +156,7 @@ export interface DocumentTypes {
 export type CollectionName = keyof DocumentTypes;
 export type AnyDocument = DocumentTypes[CollectionName];
 
-const documentSchemas: { [C in CollectionName]: z.ZodType<DocumentTypes[C]> } = {
+const documentSchemas: { [C in CollectionName]: Schema<DocumentTypes[C]> } = {
   customers: customerSchema,
   jobs: jobSchema,
   photos: photoSchema,

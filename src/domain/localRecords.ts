@@ -1,12 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { photoLabelSchema } from './documents';
-import { epochMsSchema, idSchema, penceSchema } from './schemas';
+import { epochMsSchema, idSchema, penceSchema, type Schema } from './schemas';
 
 /** A photo whose JPEG is in PhotoFiles under the same id. */
 export const localPhotoSchema = z.object({
   id: idSchema,
-  width: z.int().positive(),
-  height: z.int().positive(),
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
   taken_at: epochMsSchema,
   label: photoLabelSchema.nullable(),
 });
@@ -52,7 +52,7 @@ export type LocalRecords = {
   readonly [K in LocalRecordKind]: ReadonlyMap<string, LocalRecordTypes[K]>;
 };
 
-export const localRecordSchemas: { [K in LocalRecordKind]: z.ZodType<LocalRecordTypes[K]> } = {
+export const localRecordSchemas: { [K in LocalRecordKind]: Schema<LocalRecordTypes[K]> } = {
   jobDrafts: jobDraftSchema,
   visitDrafts: visitDraftSchema,
   cardAttempts: cardAttemptSchema,

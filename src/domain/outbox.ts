@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getDocumentPath } from './documentKeys';
 import { mutationSchema, type MutationKind, type MutationOf } from './mutations/mutation';
 import { getMutationKeys } from './mutations/mutationKeys';
@@ -10,11 +10,11 @@ const itemFieldsSchema = z.object({
   /** Shared by the items of one tap, which are stored under one key. */
   action_id: idSchema,
   /** Send order. A counter, because the phone's clock can move backwards. */
-  sequence: z.int(),
+  sequence: z.number().int(),
   created_at: epochMsSchema,
   /** An acknowledged item stays in the replay until a later server read is in the cache. */
   status: z.enum(['pending', 'failed', 'acknowledged']),
-  attempts: z.int(),
+  attempts: z.number().int(),
   last_error: z.union([rejectionCodeSchema, z.literal('unreachable')]).nullable(),
 });
 

@@ -1,4 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+
+/** A schema that parses any input to `T`. */
+export type Schema<T> = z.ZodType<T, z.ZodTypeDef, unknown>;
 
 /** A Firestore document id: no slash, and none of the reserved forms `.`, `..` and `__x__`. */
 export const idSchema = z
@@ -6,14 +9,14 @@ export const idSchema = z
   .max(128)
   .regex(/^(?!\.\.?$)(?!__.*__$)[^/]+$/);
 
-export const calendarDateSchema = z.iso.date();
+export const calendarDateSchema = z.string().date();
 
-export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');
 
-export const penceSchema = z.int().nonnegative();
+export const penceSchema = z.number().int().nonnegative().safe();
 
 /** Bounded by the last instant that a Firestore Timestamp can hold. */
-export const epochMsSchema = z.int().min(0).max(253_402_300_799_999);
+export const epochMsSchema = z.number().int().min(0).max(253_402_300_799_999);
 
 /** Converts a Timestamp of either Firebase SDK to epoch milliseconds. */
 export const timestampSchema = z
@@ -23,4 +26,9 @@ export const timestampSchema = z
 /** The dashboard may omit an optional field or write null. Both parse to null. */
 export function allowAbsent<T extends z.ZodType>(schema: T): z.ZodDefault<z.ZodNullable<T>> {
   return schema.nullable().default(null);
+}
+
+/** Names each invalid field by its path. */
+export function describeSchemaError(error: z.ZodError): string {
+  return error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`).join('; ');
 }

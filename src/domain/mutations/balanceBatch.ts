@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { getDocumentPath, isReadableBy, type DocumentKey } from '../documentKeys';
 import type { Profile, Visit } from '../documents';
 import type { ServerRead } from '../serverData';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   MAX_NOTES_LENGTH,
   MAX_PROVIDER_REF_LENGTH,
@@ -14,7 +14,7 @@ const jobPayloadSchema = z.object({ job_id: idSchema, customer_id: idSchema });
 const visitPayloadSchema = z.object({ visit_id: idSchema, customer_id: idSchema });
 
 /** Counts UTF-16 units, as `size()` does in the rules. */
-function buildTextSchema(maxLength: number): z.ZodString {
+function buildTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
     .trim()
@@ -77,7 +77,7 @@ export const mutationSchema = z.discriminatedUnion('kind', [
       copy_id: idSchema,
       date: calendarDateSchema,
       /** The copy's seq on the phone. The sender recomputes it from the server's visits. */
-      seq: z.int(),
+      seq: z.number().int(),
     }),
   }),
   z.object({

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { DocumentKey } from '../documentKeys';
 import type { CollectionName, DocumentTypes } from '../documents';
 import type { DocumentWrite } from '../documentWrites';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { DocumentKey } from '../../domain/documentKeys';
 import { COLLECTION_NAMES, type AnyDocument, type CollectionName } from '../../domain/documents';
 import { EMPTY_DOCUMENT_SET, type DocumentSet } from '../../domain/documentSet';

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Mutation } from '../../domain/mutations/mutation';
 import { outboxItemSchema, type OutboxItem } from '../../domain/outbox';
 import { generateId } from '../../utils/ids';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { profileSchema } from '../../domain/documents';
 import type { KeyValueStorage } from '../../services/device';
 import { decodeValue, encodeValue } from '../storage/storageFormat';

@@ -1,4 +1,5 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
+import type { Schema } from '../../domain/schemas';
 
 /** A change to any stored shape needs a new version and a migration in decodeValue. */
 export const FORMAT_VERSION = 1;
@@ -10,7 +11,7 @@ export function encodeValue(data: unknown): string {
 }
 
 /** Returns null when `text` is absent, is not JSON, has another version or fails `schema`. */
-export function decodeValue<T>(text: string | null | undefined, schema: z.ZodType<T>): T | null {
+export function decodeValue<T>(text: string | null | undefined, schema: Schema<T>): T | null {
   try {
     return schema.parse(envelopeSchema.parse(JSON.parse(text ?? '')).data);
   } catch {
