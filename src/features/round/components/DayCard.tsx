@@ -40,7 +40,7 @@ export default function DayCard({ day, onMoveRemaining, onOpenDay }: DayCardProp
             </Text>
             {counts.done > 0 && (
               <Text variant="secondary" color="onInverseVariant" align="right">
-                {`${formatMoney(donePence)} ${isFinished ? 'of work done' : 'done so far'}`}
+                {`${formatMoney(donePence)} ${isFinished ? 'done' : 'done so far'}`}
               </Text>
             )}
           </Stack>

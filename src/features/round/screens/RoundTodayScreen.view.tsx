@@ -61,36 +61,29 @@ export default function RoundTodayView({
     setIsDayCardScrolledAway(nativeEvent.contentOffset.y > dayCardHeight.current - SIZES.button);
   }
 
-  function renderDay(): ReactElement {
-    if (queryStatus !== 'loaded') {
-      return (
-        <QueryPlaceholder
-          status={queryStatus}
-          subject="today’s round"
-          hasSummaryCard
-          onRetry={onRetry}
-        />
-      );
-    }
-    if (rows.length === 0) {
-      return (
-        <EmptyDayCard
-          title="Nothing on the round today."
-          nextStep={getNextStep(day, formatMoney)}
-          onOpenDate={onOpenCalendar}
-        />
-      );
-    }
-    return (
-      <View onLayout={handleDayCardLayout}>
-        <DayCard day={day} onMoveRemaining={onMoveRemaining} onOpenDay={onOpenDay} />
-      </View>
+  const placeholder =
+    queryStatus === 'loaded' ? (
+      <EmptyDayCard
+        title="Nothing on the round today."
+        nextStep={getNextStep(day, formatMoney)}
+        onOpenDate={onOpenCalendar}
+      />
+    ) : (
+      <QueryPlaceholder
+        status={queryStatus}
+        subject="today’s round"
+        hasSummaryCard
+        onRetry={onRetry}
+      />
     );
-  }
 
   const listHeader = (
     <View style={[styles.listHeader, !rows[0]?.groupTitle && styles.listHeaderAboveCard]}>
-      {renderDay()}
+      {rows.length > 0 && (
+        <View onLayout={handleDayCardLayout}>
+          <DayCard day={day} onMoveRemaining={onMoveRemaining} onOpenDay={onOpenDay} />
+        </View>
+      )}
       <CardAttemptNotice />
       <MalformedDocumentsNotice count={day.malformedDocumentCount} />
       {queryStatus === 'loaded' && (
@@ -101,6 +94,7 @@ export default function RoundTodayView({
           onPickDate={onMoveOverdue}
         />
       )}
+      {rows.length === 0 && placeholder}
     </View>
   );
 
