@@ -46,6 +46,14 @@ test('moves the skipped visits', async () => {
   expect(screen.getByLabelText('2 moved')).toBeOnTheScreen();
 });
 
+test('stays open when the move of a skipped visit is undone', async () => {
+  await renderSummary([{ status: 'skipped' }]);
+
+  await pressButtons('Move 1 skipped stop', 'Move 1 stop to tomorrow', 'Undo');
+
+  expect(queryButton('Move 1 skipped stop')).toBeOnTheScreen();
+});
+
 test('opens a skipped visit in Run mode', async () => {
   await renderSummary([{ status: 'done' }, { status: 'skipped' }]);
 

@@ -33,7 +33,12 @@ function SummaryRow({
   const isSkipped = visit.status === 'skipped';
   return (
     <View style={styles.row}>
-      {isFirstInGroup && <SectionHeader title={isSkipped ? 'Skipped stops' : 'Still to pay'} />}
+      {isFirstInGroup && (
+        <SectionHeader
+          title={isSkipped ? 'Skipped stops' : 'Still to pay'}
+          detail={isSkipped ? undefined : 'Tap to take payment'}
+        />
+      )}
       <CardSegment isFirst={isFirstInGroup} isLast={isLastInGroup}>
         <ListRow
           title={name}

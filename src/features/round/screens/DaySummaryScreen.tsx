@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import DoubleTapGuard from '../../../components/DoubleTapGuard';
 import type { Visit } from '../../../domain/documents';
-import { isVisitUncharged } from '../../../domain/visitPrice';
+import { isVisitScheduled } from '../../../domain/schedule';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useAccountState } from '../../../store/accountStore';
 import { useSyncEngine } from '../../../sync/contexts';
@@ -36,7 +36,7 @@ export default function DaySummaryScreen({
 
   function handleUndo(visitId: string): void {
     const visit = store.getState().documents.visits.get(visitId);
-    if (visit?.date === date && isVisitUncharged(visit)) {
+    if (visit?.date === date && isVisitScheduled(visit)) {
       navigation.replace('RunMode', { visitId });
     }
   }
