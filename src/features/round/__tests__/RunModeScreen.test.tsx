@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildMessage } from '../../../../dev/data/builders';
+import { causeRejectedSkip } from '../../../../dev/data/roundStories';
 import { restartApp, runAndSettle } from '../../../../tests/support/renderApp';
 import { getHeading, pressButtons, queryButton, renderRunMode } from './renderDay';
 
@@ -60,6 +61,14 @@ describe('the card', () => {
 
     expect(queryButton('Take payment')).toBeEnabled();
     expect(screen.getByText('A mistake? Correct it on the dashboard.')).toBeOnTheScreen();
+  });
+
+  test('of a visit with a rejected item opens Settings', async () => {
+    await renderRunMode(1, { preparePhone: causeRejectedSkip });
+
+    await pressButtons(/An update to this stop wasn’t sent/);
+
+    expect(getHeading('Settings')).toBeOnTheScreen();
   });
 
   test('is announced when it changes', async () => {

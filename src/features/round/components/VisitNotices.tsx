@@ -60,12 +60,14 @@ interface VisitNoticesProps {
   row: VisitRowData;
   messages: Message[];
   onOpenMessage: (messageId: string) => void;
+  onOpenSettings: () => void;
 }
 
 export default function VisitNotices({
   row: { visit, customer },
   messages,
   onOpenMessage,
+  onOpenSettings,
 }: VisitNoticesProps): ReactElement {
   const hasFailed = useAccountState(
     state => selectDocumentSyncStatus(state, visit.id) === 'failed',
@@ -74,11 +76,13 @@ export default function VisitNotices({
   return (
     <>
       {hasFailed && (
-        <Notice
-          variant="danger"
-          title="An update to this stop wasn’t sent"
-          message="Settings shows why, and what to do."
-        />
+        <Touchable onPress={onOpenSettings}>
+          <Notice
+            variant="danger"
+            title="An update to this stop wasn’t sent"
+            message="Tap to see why, and what to do."
+          />
+        </Touchable>
       )}
       {!customer && (
         <Notice

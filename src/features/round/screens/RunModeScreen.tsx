@@ -73,6 +73,7 @@ export default function RunModeScreen({
           onOpenSheet={(kind, visit) => dispatch({ type: 'openOverlay', overlay: { kind, visit } })}
           onOpenVisitList={() => dispatch({ type: 'openOverlay', overlay: { kind: 'visitList' } })}
           onOpenMessage={messageId => navigation.navigate('MessageDetail', { messageId })}
+          onOpenSettings={() => navigation.popTo('Tabs', { screen: 'Settings' })}
           onRetry={() => engine.retryNow()}
           onClose={() => navigation.goBack()}
         />

@@ -36,6 +36,7 @@ interface RunModeViewProps extends VisitActionHandlers {
   onSelectVisit: (visitId: string) => void;
   onOpenVisitList: () => void;
   onOpenMessage: (messageId: string) => void;
+  onOpenSettings: () => void;
   onRetry: () => unknown;
   onClose: () => void;
 }
@@ -111,6 +112,7 @@ function VisitView({ row, ...props }: RunModeViewProps & { row: VisitRowData }):
                   row={row}
                   messages={data.messages}
                   onOpenMessage={props.onOpenMessage}
+                  onOpenSettings={props.onOpenSettings}
                 />
                 {customer && <ContactButtons customer={customer} />}
               </Stack>
