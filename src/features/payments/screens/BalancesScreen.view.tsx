@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
-import type { ReactElement } from 'react';
+import Sun from 'lucide-react-native/icons/sun';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
@@ -60,7 +61,7 @@ function BalancesOverview({
         title="Everyone’s paid up."
         message="Cleans that are done but not paid for will show here."
       >
-        <Button label="See today’s round" variant="tinted" onPress={onOpenToday} />
+        <Button label="See today’s round" icon={Sun} variant="tinted" onPress={onOpenToday} />
       </EmptyState>
     );
   }
@@ -82,10 +83,18 @@ function BalancesOverview({
 
 export default function BalancesView(props: BalancesViewProps): ReactElement {
   const rows = props.status === 'loaded' ? props.matchingRows : [];
+  const listRef = useRef<FlashListRef<CustomerBalance>>(null);
+
+  // Typing hides the summary card, which would move the field out of view in a scrolled list.
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [props.query]);
+
   return (
     <Screen>
       <TabHeader title="Owed" overline={getOverline(props)} />
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={row => row.customer.id}
         renderItem={({ item, index }) => (
