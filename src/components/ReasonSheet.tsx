@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { MAX_REASON_LENGTH } from '../domain/documents';
 import { SPACING } from '../theme';
 import { formatCount } from '../utils/text';
-import { Button, Chip, Sheet, SheetFooter, Stack, Text, TextField } from './ui';
+import { Button, Chip, Sheet, Stack, Text, TextField } from './ui';
 
 interface ReasonFormProps {
   presets: string[];
@@ -61,14 +61,12 @@ function ReasonForm({
         error={error}
         onChangeText={setText}
       />
-      <SheetFooter>
-        <Button
-          label={confirmLabel}
-          size="large"
-          isDisabled={error !== null}
-          onPress={() => onConfirm(reason || null)}
-        />
-      </SheetFooter>
+      <Button
+        label={confirmLabel}
+        size="large"
+        isDisabled={error !== null}
+        onPress={() => onConfirm(reason || null)}
+      />
     </>
   );
 }

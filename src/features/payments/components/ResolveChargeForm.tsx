@@ -1,6 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState, type ReactElement } from 'react';
-import { Button, DestructiveDialog, Notice, SheetFooter, TextField } from '../../../components/ui';
+import { Button, DestructiveDialog, Notice, TextField } from '../../../components/ui';
 import { MAX_PROVIDER_REF_LENGTH } from '../../../domain/documents';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useServices } from '../../../services/ServicesContext';
@@ -63,14 +63,12 @@ export default function ResolveChargeForm({
           title={`${amount} was charged, but not saved`}
           message={`Don’t charge the card again. Note the reference, ${providerRef}, then free some space on your phone and save it.`}
         />
-        <SheetFooter>
-          <Button
-            label="Save payment"
-            size="large"
-            isLoading={status === 'saving'}
-            onPress={handleRecord}
-          />
-        </SheetFooter>
+        <Button
+          label="Save payment"
+          size="large"
+          isLoading={status === 'saving'}
+          onPress={handleRecord}
+        />
       </>
     );
   }
@@ -91,20 +89,18 @@ export default function ResolveChargeForm({
         returnKeyType="done"
         onChangeText={setTypedRef}
       />
-      <SheetFooter>
-        <Button
-          label={`Yes, record ${amount}`}
-          size="large"
-          isDisabled={isRefTooLong || status === 'saving'}
-          onPress={handleRecord}
-        />
-        <Button
-          label="No, it wasn’t charged"
-          variant="outlined"
-          isDisabled={status === 'saving'}
-          onPress={() => setStatus('confirmingDiscard')}
-        />
-      </SheetFooter>
+      <Button
+        label={`Yes, record ${amount}`}
+        size="large"
+        isDisabled={isRefTooLong || status === 'saving'}
+        onPress={handleRecord}
+      />
+      <Button
+        label="No, it wasn’t charged"
+        variant="outlined"
+        isDisabled={status === 'saving'}
+        onPress={() => setStatus('confirmingDiscard')}
+      />
       {status === 'confirmingDiscard' && (
         <DestructiveDialog
           title="Discard this card payment?"
