@@ -45,14 +45,35 @@ export function findBlockers(items: readonly OutboxItem[]): ReadonlyMap<string, 
   return blockerByItemId;
 }
 
+/** Ignores action_id, because a photo that was still being resized at Submit has its own action. */
+function isPhotoOfCompletion(photoItem: OutboxItem, completion: OutboxItem): boolean {
+  return (
+    photoItem.kind === 'uploadPhoto' &&
+    completion.kind === 'completeJob' &&
+    photoItem.payload.job_id === completion.payload.job_id &&
+    photoItem.sequence > completion.sequence
+  );
+}
+
+/** The photo uploads in `items` whose job completion is no longer pending or failed in `outbox`. */
+export function findPhotosOfSentCompletions(
+  items: readonly OutboxItem[],
+  outbox: readonly OutboxItem[],
+): OutboxItem<'uploadPhoto'>[] {
+  const completions = outbox.filter(
+    item => item.kind === 'completeJob' && item.status !== 'acknowledged',
+  );
+  return items
+    .filter(item => item.kind === 'uploadPhoto')
+    .filter(item => !completions.some(completion => isPhotoOfCompletion(item, completion)));
+}
+
 /** `item` itself and, for a job completion, the photos that were submitted with it. */
 export function findItemsDiscardedWith(
   items: readonly OutboxItem[],
   item: OutboxItem,
 ): OutboxItem[] {
-  return item.kind === 'completeJob'
-    ? items.filter(({ action_id }) => action_id === item.action_id)
-    : [item];
+  return [item, ...items.filter(other => isPhotoOfCompletion(other, item))];
 }
 
 export function getOutboxPhotoIds(items: readonly OutboxItem[]): string[] {

@@ -30,6 +30,11 @@ interface AddPhotosResult {
   excessCount: number;
 }
 
+interface Submission {
+  completedAt: number;
+  photoCount: number;
+}
+
 /** Edits one job's draft and its photo files. Each edit shows at once and is then stored. */
 export class JobDraftEditor {
   readonly store = createStore<DraftEditorState>(() => ({
@@ -40,6 +45,7 @@ export class JobDraftEditor {
   /** Keeps a new photo from joining a draft that is in the middle of being submitted. */
   private readonly runInOrder = pLimit(1);
   private undoTimer: Timer | undefined;
+  private submission: Submission | undefined;
 
   constructor(
     private readonly engine: SyncEngine,
@@ -125,8 +131,10 @@ export class JobDraftEditor {
     return this.runInOrder(async () => {
       const emptyDraft = buildEmptyDraft(job.customer_id);
       const draft = this.getDraft() ?? emptyDraft;
-      const isStored = await enqueueAction(buildCompletionAction(job, draft, Date.now()));
+      const completedAt = Date.now();
+      const isStored = await enqueueAction(buildCompletionAction(job, draft, completedAt));
       if (isStored) {
+        this.submission = { completedAt, photoCount: draft.photos.length };
         await this.setDraft(emptyDraft);
         await this.endUndoWindow();
         await this.releaseFiles(draft.photos);
@@ -170,8 +178,9 @@ export class JobDraftEditor {
 
   /** Resolves to the number of `photos`, from the first, that the job now has. */
   private async attachPhotos(job: Job, photos: LocalPhoto[]): Promise<number> {
-    if (await this.enqueueIfSubmitted(job, photos)) {
-      return photos.length;
+    const enqueuedCount = await this.addToSubmission(photos);
+    if (enqueuedCount !== null) {
+      return enqueuedCount;
     }
     const draft = this.getDraft() ?? buildEmptyDraft(job.customer_id);
     const allPhotos = [...draft.photos, ...photos].slice(0, MAX_PHOTO_COUNT);
@@ -182,16 +191,27 @@ export class JobDraftEditor {
     return allPhotos.length - draft.photos.length;
   }
 
-  /** Photos that were still being resized at Submit follow the completion into the outbox. */
-  private async enqueueIfSubmitted(job: Job, photos: LocalPhoto[]): Promise<boolean> {
-    const status = this.engine.store.getState().documents.jobs.get(job.id)?.status;
-    if (status !== 'completed' || this.getDraft()) {
-      return false;
+  /**
+   * Enqueues photos that were still being resized at Submit, and resolves to the number that fit.
+   * Resolves to null when the job is not completed by this editor, or the storage write fails.
+   */
+  private async addToSubmission(photos: LocalPhoto[]): Promise<number | null> {
+    const { submission } = this;
+    const job = this.engine.store.getState().documents.jobs.get(this.jobId);
+    if (!submission || job?.status !== 'completed' || job.completed_at !== submission.completedAt) {
+      return null;
     }
-    return this.engine.actions.enqueueAction(buildPhotoUploads(job, photos)).then(
-      ({ outcome }) => outcome === 'stored',
-      () => false,
+    const uploads = buildPhotoUploads(
+      job,
+      photos.slice(0, MAX_PHOTO_COUNT - submission.photoCount),
     );
+    try {
+      await this.engine.actions.enqueueAction(uploads);
+    } catch {
+      return null;
+    }
+    submission.photoCount += uploads.length;
+    return uploads.length;
   }
 
   private endUndoWindow(): Promise<void> {

@@ -1,4 +1,5 @@
 import { buildCompleteJob, buildUploadPhoto } from '../../../dev/data/mutationBuilders';
+import { overrideApi, stallRequest } from '../../../dev/harness/serviceOverrides';
 import { selectPendingCount } from '../../store/syncSelectors';
 import { advanceClock, completeJobWithPhotos, job, startDispatchedPhone } from './fixtures';
 
@@ -70,6 +71,20 @@ test('uploads no photo of a rejected completion', async () => {
 
   phone.server.deleteDocument('jobs', job.id);
   await phone.setOnline(true);
+
+  expect(phone.mediaStore.uriByKey.size).toBe(0);
+});
+
+test('holds the photo of a later action while its completion is in flight', async () => {
+  const phone = await startDispatchedPhone({
+    overrideServices: overrideApi(api => ({
+      commitPlan: jest.fn(api.commitPlan).mockImplementationOnce(stallRequest),
+    })),
+  });
+  await phone.services.photoFiles.savePhoto('worker-1', 'photo-1', 'file:///photo-1.jpg');
+  await phone.enqueueAction([buildCompleteJob(job)]);
+
+  await phone.enqueueAction([buildUploadPhoto(job, 'photo-1')]);
 
   expect(phone.mediaStore.uriByKey.size).toBe(0);
 });

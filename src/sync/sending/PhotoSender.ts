@@ -6,7 +6,7 @@ import {
 } from '../../domain/mutations/jobPlans';
 import type { PayloadOf } from '../../domain/mutations/mutation';
 import { planRejection, toMutationResult, type MutationResult } from '../../domain/mutations/plan';
-import type { OutboxItem } from '../../domain/outbox';
+import { findPhotosOfSentCompletions, type OutboxItem } from '../../domain/outbox';
 import type { AccountApi } from '../../services/backend';
 import type { PhotoFiles } from '../../services/device';
 import type { MediaStore } from '../../services/vendors';
@@ -25,12 +25,7 @@ export class PhotoSender implements Sender {
 
   /** Fewest attempts first, so that a photo that always fails does not starve the others. */
   selectBatch(candidates: OutboxItem[]): OutboxItem[] {
-    const pendingCompletionIds = this.store
-      .getState()
-      .outbox.filter(item => item.kind === 'completeJob' && item.status !== 'acknowledged')
-      .map(item => item.action_id);
-    return candidates
-      .filter(item => item.kind === 'uploadPhoto' && !pendingCompletionIds.includes(item.action_id))
+    return findPhotosOfSentCompletions(candidates, this.store.getState().outbox)
       .sort((first, second) => first.attempts - second.attempts || first.sequence - second.sequence)
       .slice(0, 1);
   }

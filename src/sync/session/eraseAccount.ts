@@ -1,4 +1,4 @@
-import type { OutboxItem } from '../../domain/outbox';
+import { findPhotosOfSentCompletions, type OutboxItem } from '../../domain/outbox';
 import { Outbox, OUTBOX_KEY_PREFIX } from '../outbox/Outbox';
 import { AccountStorage } from '../storage/AccountStorage';
 import type { SyncServices } from '../SyncEngine';
@@ -11,15 +11,7 @@ export function findRetainedPhotoItems(
   items: readonly OutboxItem[],
   canUploadPhotos: boolean,
 ): OutboxItem<'uploadPhoto'>[] {
-  if (canUploadPhotos) {
-    return [];
-  }
-  const lostActionIds = items
-    .filter(item => item.kind === 'completeJob' && item.status !== 'acknowledged')
-    .map(item => item.action_id);
-  return items
-    .filter(item => item.kind === 'uploadPhoto')
-    .filter(item => !lostActionIds.includes(item.action_id));
+  return canUploadPhotos ? [] : findPhotosOfSentCompletions(items, items);
 }
 
 /** Removes an account's data from the phone, except for its retained photos. */

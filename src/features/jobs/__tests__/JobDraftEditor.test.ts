@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 afterEach(() => phone.close());
 
-/** The photos are told apart by their widths: 1, 2, 3 and so on. */
+/** Each photo has a distinct width: 1, 2, 3 and so on. */
 function addPhotos(count) {
   const photos = Array.from({ length: count }, (_, index) => ({
     uri: `file:///${index}.jpg`,
@@ -77,7 +77,7 @@ describe('editing', () => {
     expect(getStoredDraft()).toMatchObject({ notes: 'Valve replaced', photos: [{ width: 1 }] });
   });
 
-  test('stores every edit of a full phone once there is space', async () => {
+  test('stores every edit once the storage is no longer full', async () => {
     phone.storage.isFull = true;
     await editor.setNotes(job, 'Valve replaced');
     await addPhotos(1);
@@ -105,6 +105,15 @@ describe('adding photos', () => {
   test('keeps a photo whose job was withdrawn while the camera was open', async () => {
     await phone.setOnline(true);
     await withdrawJob(phone, job);
+
+    await addPhotos(1);
+
+    expect(getStoredWidths()).toEqual([1]);
+  });
+
+  test('does not upload a photo whose job was completed elsewhere', async () => {
+    phone.server.updateDocument('jobs', job.id, { status: 'completed', completed_at: 1 });
+    await phone.setOnline(true);
 
     await addPhotos(1);
 
@@ -163,7 +172,7 @@ describe('removing photos', () => {
 });
 
 describe('the clean-up at midnight', () => {
-  async function passMidnight() {
+  async function advanceToMidnight() {
     jest.setSystemTime(new Date('2027-01-13T00:00:00Z'));
     await phone.getEngine().handleForeground();
     await flushMicrotasks();
@@ -173,7 +182,7 @@ describe('the clean-up at midnight', () => {
     await addPhotos(1);
     await removePhotoAt(0);
 
-    await passMidnight();
+    await advanceToMidnight();
 
     expect(await countPhotoFiles(phone)).toBe(1);
   });
@@ -182,7 +191,7 @@ describe('the clean-up at midnight', () => {
     phone.storage.isFull = true;
     await addPhotos(1);
 
-    await passMidnight();
+    await advanceToMidnight();
 
     expect(await countPhotoFiles(phone)).toBe(1);
   });
@@ -210,21 +219,45 @@ describe('submitting', () => {
     expect(getStoredDraft()).toBeUndefined();
   });
 
-  test('enqueues a photo that arrives during the submission', async () => {
-    await editor.setNotes(job, 'All done');
-
-    await Promise.all([submitDraft(), addPhotos(1)]);
-
-    expect(phone.getState().outbox.map(item => item.kind)).toEqual(['completeJob', 'uploadPhoto']);
-    expect(getStoredDraft()).toBeUndefined();
-  });
-
   test('keeps the draft when the action cannot be stored', async () => {
     await editor.setNotes(job, 'All done');
     phone.storage.isFull = true;
 
     expect(await submitDraft()).toBe(false);
     expect(getStoredDraft().notes).toBe('All done');
+  });
+});
+
+describe('photos that are still being resized at Submit', () => {
+  async function submitDuringResize(photoCount) {
+    await editor.setNotes(job, 'All done');
+    const [, result] = await Promise.all([submitDraft(), addPhotos(photoCount)]);
+    return result;
+  }
+
+  test('follow the completion into the outbox', async () => {
+    await submitDuringResize(1);
+
+    expect(phone.getState().outbox.map(item => item.kind)).toEqual(['completeJob', 'uploadPhoto']);
+    expect(getStoredDraft()).toBeUndefined();
+  });
+
+  test.each([
+    [9, 2],
+    [10, 3],
+  ])('share the limit of 10 with %i submitted photos', async (submittedCount, excessCount) => {
+    await addPhotos(submittedCount);
+
+    expect(await submitDuringResize(3)).toEqual({ failedCount: 0, excessCount });
+    expect(await countPhotoFiles(phone)).toBe(10);
+  });
+
+  test('are discarded with the completion', async () => {
+    await submitDuringResize(1);
+
+    await phone.getEngine().actions.discardItem(phone.getState().outbox[0]);
+
+    expect(phone.getState().outbox).toEqual([]);
   });
 });
 
