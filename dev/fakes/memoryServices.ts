@@ -93,7 +93,7 @@ export function createSampleCamera(settings: DevSettingsStore): Camera {
       width: 1600,
       height: 1600,
     }));
-    return { outcome: 'picked', photos, unreadableCount: 0 };
+    return { outcome: 'picked', photos, unreadableCount: 0, excessCount: 0 };
   }
 
   return {

@@ -21,10 +21,15 @@ async function convertToJpeg(sourceUri: string): Promise<PickedPhoto> {
   return { uri: URL.createObjectURL(jpeg), width, height };
 }
 
-async function convertPhotos(sourceUris: string[]): Promise<PhotoPickResult> {
-  const results = await Promise.allSettled(sourceUris.map(convertToJpeg));
+async function convertPhotos(sourceUris: string[], maxCount: number): Promise<PhotoPickResult> {
+  const results = await Promise.allSettled(sourceUris.slice(0, maxCount).map(convertToJpeg));
   const photos = results.filter(result => result.status === 'fulfilled').map(({ value }) => value);
-  return { outcome: 'picked', photos, unreadableCount: results.length - photos.length };
+  return {
+    outcome: 'picked',
+    photos,
+    unreadableCount: results.length - photos.length,
+    excessCount: sourceUris.length - results.length,
+  };
 }
 
 function chooseFiles(): Promise<File[]> {
@@ -49,15 +54,17 @@ export function createBrowserCamera(settings: DevSettingsStore): Camera {
       if (settings.getState().isCameraDenied) {
         return { outcome: 'permission_denied' };
       }
-      return convertPhotos([pickCyclic(SAMPLE_PHOTO_URIS, nextSampleIndex++)]);
+      return convertPhotos([pickCyclic(SAMPLE_PHOTO_URIS, nextSampleIndex++)], 1);
     },
-    // The file chooser has no selection limit, so the app reports any excess.
-    async pickFromGallery() {
+    async pickFromGallery(maxCount) {
       const files = await chooseFiles();
       if (files.length === 0) {
         return { outcome: 'cancelled' };
       }
-      return convertPhotos(files.map(file => URL.createObjectURL(file)));
+      return convertPhotos(
+        files.map(file => URL.createObjectURL(file)),
+        maxCount,
+      );
     },
   };
 }

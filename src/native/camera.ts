@@ -31,7 +31,12 @@ async function toPickResult(
   // Android's fallback document picker ignores selectionLimit.
   const results = await Promise.allSettled(assets.slice(0, maxCount).map(convertToJpeg));
   const photos = results.filter(result => result.status === 'fulfilled').map(({ value }) => value);
-  return { outcome: 'picked', photos, unreadableCount: results.length - photos.length };
+  return {
+    outcome: 'picked',
+    photos,
+    unreadableCount: results.length - photos.length,
+    excessCount: assets.length - results.length,
+  };
 }
 
 export function createCamera(): Camera {

@@ -26,7 +26,8 @@ export interface PickedPhoto {
 }
 
 export type PhotoPickResult =
-  | { outcome: 'picked'; photos: PickedPhoto[]; unreadableCount: number }
+  /** `excessCount` is the number of selected pictures beyond `maxCount`. They are not converted. */
+  | { outcome: 'picked'; photos: PickedPhoto[]; unreadableCount: number; excessCount: number }
   | { outcome: 'cancelled' }
   | { outcome: 'permission_denied' }
   | { outcome: 'unavailable' };

@@ -86,6 +86,7 @@ describe('takePhoto', () => {
       outcome: 'picked',
       photos: [{ uri: 'file:///cache/a.jpg', width: 800, height: 600 }],
       unreadableCount: 0,
+      excessCount: 0,
     });
   });
 
@@ -108,10 +109,10 @@ describe('pickFromGallery', () => {
     expect(launchImageLibrary).toHaveBeenCalledWith(expect.objectContaining({ selectionLimit: 3 }));
   });
 
-  test('returns maxCount photos when the picker ignores the limit', async () => {
-    const { photos } = await pickAssets([buildAsset(), buildAsset(), buildAsset()], 2);
+  test('counts the pictures beyond maxCount when the picker ignores the limit', async () => {
+    const result = await pickAssets([buildAsset(), buildAsset(), buildAsset()], 2);
 
-    expect(photos).toHaveLength(2);
+    expect(result).toMatchObject({ photos: [{}, {}], excessCount: 1 });
   });
 
   test('encodes a small PNG as a JPEG of quality 0.7 without enlarging it', async () => {

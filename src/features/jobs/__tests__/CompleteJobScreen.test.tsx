@@ -20,6 +20,7 @@ import { GUARD_DURATION_MS } from '../../../components/ui';
 
 const { scenario, job } = buildSingleJobScenario();
 const routes = [{ name: 'CompleteJob', params: { jobId: job.id } }];
+const PICKED_PHOTO = { uri: 'file:///a.jpg', width: 1600, height: 1200 };
 
 async function renderForm(draft = null) {
   const phone = await renderApp({
@@ -154,14 +155,29 @@ describe('photos', () => {
     const phone = await renderForm();
     jest.spyOn(phone.services.camera, 'pickFromGallery').mockResolvedValue({
       outcome: 'picked',
-      photos: [{ uri: 'file:///a.jpg', width: 1600, height: 1200 }],
+      photos: [PICKED_PHOTO],
       unreadableCount: 1,
+      excessCount: 0,
     });
 
     await pressButton('From gallery');
 
     expect(screen.getByText('1 picture couldn’t be read.')).toBeOnTheScreen();
     expect(getPhotoNames()).toEqual(['Photo 1']);
+  });
+
+  test('are reported when the gallery allowed more than fit', async () => {
+    const phone = await renderForm({ photoCount: 9 });
+    jest.spyOn(phone.services.camera, 'pickFromGallery').mockResolvedValue({
+      outcome: 'picked',
+      photos: [PICKED_PHOTO],
+      unreadableCount: 0,
+      excessCount: 2,
+    });
+
+    await pressButton('From gallery');
+
+    expect(screen.getByText('2 photos weren’t added')).toBeOnTheScreen();
   });
 
   test('can be tried again after the camera fails', async () => {

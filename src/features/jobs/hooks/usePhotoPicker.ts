@@ -57,10 +57,11 @@ export function usePhotoPicker(job: Job): PhotoPicker {
       case 'unavailable':
         return reportFailure({ title: `Couldn’t open the ${source}` });
       case 'picked': {
-        const counts = await editor.addPhotos(job, result.photos);
+        const { failedCount, excessCount } = await editor.addPhotos(job, result.photos);
         const failure = describeOmittedPhotos({
-          ...counts,
+          failedCount,
           unreadableCount: result.unreadableCount,
+          excessCount: result.excessCount + excessCount,
         });
         return failure ? reportFailure(failure) : 'added';
       }
