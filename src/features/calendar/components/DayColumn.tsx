@@ -23,7 +23,7 @@ interface DayColumnProps {
   isSelected: boolean;
   /** From 0 to 1, relative to the week's busiest day. */
   barRatio: number;
-  caption: string;
+  caption: string | undefined;
   captionFontSize: number;
   onSelect: (date: CalendarDate) => void;
 }
@@ -80,7 +80,7 @@ export default function DayColumn(props: DayColumnProps): ReactElement {
           allowFontScaling={false}
           style={[styles.caption, { fontSize: captionFontSize }]}
         >
-          {caption}
+          {caption ?? '–'}
         </Text>
         {day.valuePence !== null && (
           <Stack direction="row" gap={1} style={!isLoaded && styles.hidden}>

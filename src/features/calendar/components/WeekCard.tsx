@@ -2,15 +2,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Sun from 'lucide-react-native/icons/sun';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, Card, IconButton, Stack, Text, useAnnouncement } from '../../../components/ui';
 import { addCalendarDays, getWeekStart, type CalendarDate } from '../../../domain/dates';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import type { QueryStatus } from '../../../store/syncSelectors';
+import { SPACING } from '../../../theme';
 import { formatTotals, formatWeekRange } from '../calendarText';
 import { DAYS_PER_WEEK, type CalendarWeek } from '../selectors';
 import SwipeArea from './SwipeArea';
 import WeekStrip from './WeekStrip';
+
+const CARD_PADDING = 6;
 
 interface WeekCardProps {
   week: CalendarWeek;
@@ -28,6 +31,7 @@ export default function WeekCard({
   onSelectDate,
 }: WeekCardProps): ReactElement {
   const formatMoney = useMoneyFormatter();
+  const stripWidth = useWindowDimensions().width - 2 * (SPACING.page + CARD_PADDING);
   const weekRange = formatWeekRange(getWeekStart(selectedDate));
   const missingText = status === 'loading' ? 'Loading…' : 'Not downloaded';
   useAnnouncement(weekRange);
@@ -54,6 +58,7 @@ export default function WeekCard({
       <SwipeArea onSwipe={changeWeek}>
         <WeekStrip
           days={week.days}
+          width={stripWidth}
           isLoaded={status === 'loaded'}
           today={today}
           selectedDate={selectedDate}
@@ -72,8 +77,6 @@ export default function WeekCard({
     </Card>
   );
 }
-
-const CARD_PADDING = 6;
 
 const styles = StyleSheet.create({
   card: { padding: CARD_PADDING },
