@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -7,7 +8,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '../components/ui';
+import { Icon, TapGuardOverlay, Text, Touchable } from '../components/ui';
 import { useAccountState } from '../store/accountStore';
 import { selectUnreadMessageCount } from '../store/messageSelectors';
 import { createThemedStyles, RADII } from '../theme';
@@ -27,6 +28,8 @@ const MAX_LABEL_SCALE = 1.15;
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const unreadCount = useAccountState(selectUnreadMessageCount);
+  // A stack screen's main button is where the bar appears when that screen closes.
+  const isFocused = useIsFocused();
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -68,6 +71,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
           </Touchable>
         );
       })}
+      {isFocused && <TapGuardOverlay />}
     </View>
   );
 }

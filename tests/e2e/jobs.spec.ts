@@ -10,6 +10,7 @@ import {
 } from '../../dev/server/emulatorAdmin';
 import { getMediaFilePath } from '../../dev/server/vendorServer';
 import {
+  doubleTap,
   getButton,
   getVisibleText,
   restartApp,
@@ -60,7 +61,7 @@ async function dragFingers(page: Page, paths: { fromX: number; toX: number }[]) 
   await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-/** The worker's photos of the job, oldest first, as their files on disk describe themselves. */
+/** The image metadata of each file that `uid` uploaded for the job, oldest first. */
 async function readUploadedFiles(jobId: string, uid: string) {
   const photos = await findDocuments(`jobs/${jobId}/photos`, { taken_by: uid, uploaded: true });
   return Promise.all(
@@ -121,6 +122,16 @@ test('Submit without notes is blocked with a validation message', async ({ page 
 
   await expect(page.getByRole('alert')).toHaveText('Add a note about the work before you submit.');
   expect(await readDocument(`jobs/${job.id}`)).toMatchObject({ status: 'accepted' });
+});
+
+test('a double tap on Submit does not open the tab under it', async ({ page }) => {
+  await openCompleteJob(page);
+  await getButton(page, 'All done').click();
+
+  await doubleTap(getButton(page, 'Submit'));
+
+  await waitUntilSynced(page);
+  await expect(page.getByRole('tab', { selected: true })).toHaveText('Today');
 });
 
 test('the rules accept emoji notes that the counter shows at exactly the limit', async ({

@@ -51,7 +51,7 @@ test('Sign out is blocked while an update is pending', async ({ page }) => {
   await expect(getVisibleText(page, '1 update to send')).toBeVisible();
 });
 
-test('an update that is given up at sign-out is never sent', async ({ page }) => {
+test('an update that is discarded at sign-out is never sent', async ({ page }) => {
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Sign out and lose it').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Scenario } from '../../dev/data/scenario';
 import { TEST_PASSWORD } from '../../dev/data/testAccounts';
 import { seedIsolatedScenario } from '../../dev/server/emulatorAdmin';
@@ -18,6 +18,15 @@ export function getVisitRows(page: Page) {
 
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
+}
+
+/** Taps one point twice, slowly enough for the first tap to have changed what is there. */
+export async function doubleTap(locator: Locator) {
+  await locator.click();
+  const page = locator.page();
+  await page.waitForTimeout(100);
+  await page.mouse.down();
+  await page.mouse.up();
 }
 
 export async function submitCredentials(page: Page, email: string, password = TEST_PASSWORD) {

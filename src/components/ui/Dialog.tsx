@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
+import TapGuardOverlay from './TapGuardOverlay';
 
 interface DialogProps {
   /** Read by screen readers. */
@@ -31,7 +32,10 @@ export default function Dialog({ label, onClose, children }: DialogProps): React
           { paddingTop: insets.top, paddingBottom: insets.bottom },
         ]}
       >
-        <View style={styles.panel}>{children}</View>
+        <View style={styles.panel}>
+          {children}
+          <TapGuardOverlay />
+        </View>
       </ScrollView>
     </Modal>
   );

@@ -1,10 +1,10 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SIZES, SPACING } from '../../theme';
 import { SheetFooterContext } from './SheetFooter';
-import { useTapGuard } from './useTapGuard';
+import TapGuardOverlay from './TapGuardOverlay';
 
 interface SheetBodyProps {
   label: string;
@@ -19,8 +19,6 @@ export default function SheetBody({ label, onClose, children }: SheetBodyProps):
   const [footer, setFooter] = useState<ReactNode>(null);
   // Starts at the height of one main button, so that the sheet does not resize as it opens.
   const [footerHeight, setFooterHeight] = useState(SPACING.gap + SIZES.mainButton + paddingBottom);
-  // The main button opens under the thumb, where a double tap's second tap would press it.
-  const isGuarded = useTapGuard();
 
   return (
     <View style={styles.body}>
@@ -46,7 +44,7 @@ export default function SheetBody({ label, onClose, children }: SheetBodyProps):
           </View>
         ) : null}
       </View>
-      {isGuarded && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <TapGuardOverlay />
     </View>
   );
 }

@@ -24,6 +24,7 @@ export { default as Sheet } from './Sheet';
 export { default as SheetFooter } from './SheetFooter';
 export { default as Skeleton } from './Skeleton';
 export { default as Stack } from './Stack';
+export { default as TapGuardOverlay } from './TapGuardOverlay';
 export { default as Text } from './Text';
 export { default as TextField } from './TextField';
 export { default as ToastHost } from './ToastHost';
