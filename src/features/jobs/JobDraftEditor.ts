@@ -206,7 +206,9 @@ export class JobDraftEditor {
       photos.slice(0, MAX_PHOTO_COUNT - submission.photoCount),
     );
     try {
-      await this.engine.actions.enqueueAction(uploads);
+      if (uploads.length > 0) {
+        await this.engine.actions.enqueueAction(uploads);
+      }
     } catch {
       return null;
     }

@@ -64,3 +64,9 @@ export function getNotesError(notes: string): string | null {
   }
   return length === 0 ? 'Add a note about the work before you submit.' : null;
 }
+
+/** `hasLocalPhotos`: the job has photos, and the build has no MediaStore to upload them to. */
+export function describeSubmission(isOnline: boolean, hasLocalPhotos: boolean): string {
+  const text = isOnline ? 'Sending it to the office.' : 'It will send when you’re back online.';
+  return hasLocalPhotos ? `${text} Your photos stay on this phone.` : text;
+}

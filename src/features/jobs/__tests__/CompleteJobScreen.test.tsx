@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import {
   buildSingleJobScenario,
@@ -20,13 +21,15 @@ import { GUARD_DURATION_MS } from '../../../components/ui';
 
 const { scenario, job } = buildSingleJobScenario();
 const routes = [{ name: 'CompleteJob', params: { jobId: job.id } }];
+const routesFromDetail = [{ name: 'JobDetail', params: { jobId: job.id } }, ...routes];
 const PICKED_PHOTO = { uri: 'file:///a.jpg', width: 1600, height: 1200 };
 
-async function renderForm(draft = null) {
+async function renderForm(draft = null, options = {}) {
   const phone = await renderApp({
     scenario,
     routes,
     preparePhone: startedPhone => draft && storeDraft(startedPhone, job, draft),
+    ...options,
   });
   await advanceTime(GUARD_DURATION_MS);
   return phone;
@@ -139,6 +142,15 @@ describe('the draft', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/^This job is already closed/);
     expect(screen.getByText('Valve replaced')).toBeVisible();
   });
+});
+
+test('Back from a withdrawn job skips the identical Job detail', async () => {
+  const phone = await renderForm(null, { routes: routesFromDetail });
+  await runAndSettle(() => withdrawJob(phone, job));
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
 describe('photos', () => {
@@ -294,6 +306,28 @@ describe('Submit', () => {
     expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
     expect(screen.getByText('Job completed')).toBeOnTheScreen();
     expect(playSuccess).toHaveBeenCalledTimes(1);
+  });
+
+  test('announces only the confirmation', async () => {
+    await renderForm({ notes: 'All done' }, { routes: routesFromDetail });
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('Submit');
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['Job completed Sending it to the office.'],
+    ]);
+  });
+
+  test('says that the photos stay on the phone in a build without a MediaStore', async () => {
+    await renderForm(
+      { notes: 'All done', photoCount: 1 },
+      { overrideServices: () => ({ mediaStore: null }) },
+    );
+
+    await pressButton('Submit');
+
+    expect(screen.getByText(/Your photos stay on this phone/)).toBeOnTheScreen();
   });
 
   test('completes once on a double tap', async () => {

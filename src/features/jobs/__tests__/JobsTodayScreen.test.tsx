@@ -46,12 +46,21 @@ describe('offers', () => {
     expect(screen.getByRole('button', { name: /Priya Nair/ })).toHaveTextContent(/AcceptedTo send/);
   });
 
-  test('says where an accepted job of another day went', async () => {
+  test('names the date of an accepted offer of another day', async () => {
     await renderToday([{ ...offer, date: '2027-01-14' }]);
 
     await pressButton('Accept');
 
     expect(screen.getByText('It’s in Calendar on Thursday 14 January.')).toBeOnTheScreen();
+  });
+
+  test('confirms the decline of an offer of another day', async () => {
+    await renderToday([{ ...offer, date: '2027-01-14' }]);
+
+    await pressButton('Decline');
+    await pressButton('Decline job');
+
+    expect(screen.getByText('Job declined')).toBeOnTheScreen();
   });
 
   test('does not accept the next offer on a double tap', async () => {

@@ -6,6 +6,7 @@ import { useAccountState } from '../../../store/accountStore';
 import { useEnqueueAction } from '../../../sync/useEnqueueAction';
 import { getCustomerName } from '../../../utils/customers';
 import { joinDetails } from '../../../utils/text';
+import { showToast } from '../../../utils/toast';
 import { formatJobSchedule } from '../jobText';
 
 const PRESET_REASONS = ['Fully booked', 'Too far away', 'Not my trade', 'Day off'];
@@ -22,10 +23,15 @@ export default function DeclineSheet({ job, onClose }: DeclineSheetProps): React
   const isOffered = useAccountState(
     state => state.documents.jobs.get(job.id)?.status === 'offered',
   );
+  const subtitle = joinDetails([getCustomerName(customer), formatJobSchedule(job, today)]);
 
   async function handleConfirm(reason: string | null): Promise<void> {
     const payload = { ...buildJobPayload(job), reason };
     const isStored = await enqueueAction([{ kind: 'declineJob', payload }]);
+    // Today keeps a Declined row only for its own date.
+    if (isStored && job.date !== today) {
+      showToast({ variant: 'success', title: 'Job declined', message: subtitle });
+    }
     // Only a failed save leaves the sheet open, so that the reason can be sent again.
     if (isStored || !isOffered) {
       onClose();
@@ -35,7 +41,7 @@ export default function DeclineSheet({ job, onClose }: DeclineSheetProps): React
   return (
     <ReasonSheet
       title="Decline this job?"
-      subtitle={joinDetails([getCustomerName(customer), formatJobSchedule(job, today)])}
+      subtitle={subtitle}
       presets={PRESET_REASONS}
       confirmLabel="Decline job"
       onConfirm={handleConfirm}

@@ -11,7 +11,7 @@ import { useEnqueueAction } from '../../../sync/useEnqueueAction';
 import { showToast } from '../../../utils/toast';
 import { useJob } from '../hooks/useJob';
 import { useJobDraft } from '../hooks/useJobDraft';
-import { getNotesError } from '../jobText';
+import { describeSubmission, getNotesError } from '../jobText';
 import { selectJobWork } from '../jobWorkSelectors';
 import CompleteJobView from './CompleteJobScreen.view';
 import { JobDetail } from './JobDetailScreen';
@@ -21,21 +21,20 @@ export default function CompleteJobScreen({
   route,
 }: StackScreenProps<'CompleteJob'>): ReactElement {
   const { jobId } = route.params;
-  const { haptics } = useServices();
+  const { haptics, mediaStore } = useServices();
   const enqueueAction = useEnqueueAction();
   const jobState = useJob(jobId);
   const { draft, hasSaveFailed, editor } = useJobDraft(jobId);
   const isEditable = useAccountState(state => selectJobWork(state, jobId).isEditable);
   const isOnline = useAccountState(selectIsOnline);
-  // Submit appears where Complete was, so a double tap could submit notes that were already there.
-  const [guardRevision] = useState(draft?.notes ? 0 : null);
   const [hasTriedSubmit, setHasTriedSubmit] = useState(false);
-  // Submit closes the job and deletes its draft. This copy keeps the form still while it leaves.
+  // Submit closes the job and deletes its draft. The form shows this copy until it unmounts.
   const [submittedDraft, setSubmittedDraft] = useState<JobDraft | null>(null);
 
   const { job, customer } = jobState;
   if (!job || !(isEditable || submittedDraft)) {
-    return <JobDetail jobId={jobId} jobState={jobState} />;
+    // The screen below shows the same content, so Back skips it.
+    return <JobDetail jobId={jobId} jobState={jobState} onBack={navigation.popToTop} />;
   }
 
   const shownDraft = submittedDraft ?? draft ?? buildEmptyDraft(job.customer_id);
@@ -79,12 +78,13 @@ export default function CompleteJobScreen({
     showToast({
       variant: 'success',
       title: 'Job completed',
-      message: isOnline ? 'Sending it to the office.' : 'It will send when you’re back online.',
+      message: describeSubmission(isOnline, !mediaStore && shownDraft.photos.length > 0),
     });
   };
 
+  // Submit appears where Complete was, so it would receive the second tap of a double tap.
   return (
-    <DoubleTapGuard revision={guardRevision}>
+    <DoubleTapGuard>
       <CompleteJobView
         job={job}
         customer={customer}

@@ -11,10 +11,11 @@ import JobDetailView from './JobDetailScreen.view';
 interface JobDetailProps {
   jobId: string;
   jobState: JobState;
+  onBack: () => void;
 }
 
-/** Also takes the place of Complete job when its job is withdrawn or closed. */
-export function JobDetail({ jobId, jobState }: JobDetailProps): ReactElement {
+/** CompleteJobScreen also renders this, when its job is withdrawn or closed. */
+export function JobDetail({ jobId, jobState, onBack }: JobDetailProps): ReactElement {
   const navigation = useNavigation();
   const { draft } = useJobDraft(jobId);
   const work = useAccountState(state => selectJobWork(state, jobId));
@@ -29,7 +30,7 @@ export function JobDetail({ jobId, jobState }: JobDetailProps): ReactElement {
         customer={jobState.customer}
         draft={draft}
         work={work}
-        onBack={navigation.goBack}
+        onBack={onBack}
         onComplete={() => navigation.navigate('CompleteJob', { jobId })}
         onDiscard={() => setIsDiscarding(true)}
         onOpenPhoto={(group, photoId) =>
@@ -44,7 +45,8 @@ export function JobDetail({ jobId, jobState }: JobDetailProps): ReactElement {
 }
 
 function LiveJobDetail({ jobId }: { jobId: string }): ReactElement {
-  return <JobDetail jobId={jobId} jobState={useJob(jobId)} />;
+  const navigation = useNavigation();
+  return <JobDetail jobId={jobId} jobState={useJob(jobId)} onBack={navigation.goBack} />;
 }
 
 export default function JobDetailScreen({ route }: StackScreenProps<'JobDetail'>): ReactElement {
