@@ -39,8 +39,9 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  divided: { borderBottomWidth: 1 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  // The padding equals the first row's border, because FlashList ignores a 1-pixel height change.
+  divided: { paddingTop: 1, borderBottomWidth: 1 },
+  first: { paddingTop: 0, borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADII.card,
