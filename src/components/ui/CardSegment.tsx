@@ -41,7 +41,12 @@ const useStyles = createThemedStyles(colors => ({
   },
   // The padding equals the first row's border, because FlashList ignores a 1-pixel height change.
   divided: { paddingTop: 1, borderBottomWidth: 1 },
-  first: { paddingTop: 0, borderTopWidth: 1, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  first: {
+    paddingTop: 0,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
   last: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADII.card,

@@ -15,6 +15,7 @@ export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as IconCircle } from './IconCircle';
 export { default as Input } from './Input';
+export { default as List } from './List';
 export { default as ListRow } from './ListRow';
 export { default as Notice } from './Notice';
 export { default as Screen } from './Screen';

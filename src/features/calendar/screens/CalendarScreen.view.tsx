@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import EmptyDayCard from '../../../components/EmptyDayCard';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { CardSegment, FloatingFooter, Screen } from '../../../components/ui';
+import { CardSegment, FloatingFooter, List, Screen } from '../../../components/ui';
 import type { CalendarDate } from '../../../domain/dates';
 import type { Job } from '../../../domain/documents';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
@@ -98,7 +98,7 @@ export default function CalendarView({
   return (
     <Screen>
       <TabHeader title="Calendar" overline={formatDate(day.date, 'MMMM yyyy')} />
-      <FlashList
+      <List
         ref={listRef}
         // The cache can hold part of a week that is not downloaded, such as a moved visit.
         data={isLoaded ? rows : []}
@@ -106,7 +106,6 @@ export default function CalendarView({
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListEmptyComponent={placeholder}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       <FloatingFooter>

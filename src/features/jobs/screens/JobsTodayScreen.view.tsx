@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import DoubleTapGuard from '../../../components/DoubleTapGuard';
@@ -6,7 +6,7 @@ import EmptyDayCard from '../../../components/EmptyDayCard';
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { CardSegment, Screen, SectionHeader } from '../../../components/ui';
+import { CardSegment, List, Screen, SectionHeader } from '../../../components/ui';
 import type { CalendarDate } from '../../../domain/dates';
 import type { Job } from '../../../domain/documents';
 import type { QueryStatus } from '../../../store/syncSelectors';
@@ -98,12 +98,11 @@ export default function JobsTodayView({
     <Screen>
       <TabHeader title="Today" overline={formatLongDate(today)} />
       <DoubleTapGuard revision={guardRevision}>
-        <FlashList
+        <List
           data={buildTodayItems(jobsToday, status === 'loaded')}
           renderItem={renderItem}
           keyExtractor={item => item.key}
           getItemType={item => item.type}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={<MalformedDocumentsNotice count={malformedDocumentCount} />}
           ListHeaderComponentStyle={malformedDocumentCount > 0 && styles.notice}
           contentContainerStyle={styles.content}

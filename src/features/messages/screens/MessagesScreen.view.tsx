@@ -1,11 +1,18 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { Button, EmptyState, IconCircle, Screen, SectionHeader } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  IconCircle,
+  List,
+  Screen,
+  SectionHeader,
+} from '../../../components/ui';
 import type { CalendarDate } from '../../../domain/dates';
 import type { QueryStatus } from '../../../store/syncSelectors';
 import MessageRow from '../components/MessageRow';
@@ -68,7 +75,7 @@ export default function MessagesView({
   return (
     <Screen>
       <TabHeader title="Replies" overline={hasMessages ? readStatus : 'From your customers'} />
-      <FlashList
+      <List
         data={items}
         keyExtractor={getItemKey}
         getItemType={item => item.type}
@@ -79,7 +86,6 @@ export default function MessagesView({
           hasMessages ? <OlderMessagesStatus status={status} onRetry={onRetry} /> : null
         }
         ListFooterComponentStyle={styles.footer}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import Sun from 'lucide-react-native/icons/sun';
@@ -7,7 +7,14 @@ import { View } from 'react-native';
 import MalformedDocumentsNotice from '../../../components/MalformedDocumentsNotice';
 import QueryPlaceholder from '../../../components/QueryPlaceholder';
 import TabHeader from '../../../components/TabHeader';
-import { Button, EmptyState, FloatingFooter, IconCircle, Screen } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  FloatingFooter,
+  IconCircle,
+  List,
+  Screen,
+} from '../../../components/ui';
 import type { QueryStatus } from '../../../store/syncSelectors';
 import { formatCount } from '../../../utils/text';
 import { ActionUndoBar } from '../../undo';
@@ -93,7 +100,7 @@ export default function BalancesView(props: BalancesViewProps): ReactElement {
   return (
     <Screen>
       <TabHeader title="Owed" overline={getOverline(props)} />
-      <FlashList
+      <List
         ref={listRef}
         data={rows}
         keyExtractor={row => row.customer.id}
@@ -112,7 +119,6 @@ export default function BalancesView(props: BalancesViewProps): ReactElement {
             <BalancesOverview {...props} />
           </View>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactElement } from 'react';
@@ -11,6 +10,7 @@ import {
   EmptyState,
   FloatingFooter,
   IconCircle,
+  List,
   Screen,
   SectionHeader,
 } from '../../../components/ui';
@@ -77,7 +77,7 @@ export default function PaymentHistoryView(props: PaymentHistoryViewProps): Reac
     <Screen>
       <StackHeader title={getCustomerName(customer)} onBack={onBack} />
       <View style={styles.body}>
-        <FlashList
+        <List
           data={payments}
           keyExtractor={entry => entry.id}
           renderItem={({ item, index }) => (
@@ -104,7 +104,6 @@ export default function PaymentHistoryView(props: PaymentHistoryViewProps): Reac
               />
             </>
           }
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
         />
         <FloatingFooter>

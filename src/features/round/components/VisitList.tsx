@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListProps, ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
+import { List } from '../../../components/ui';
 import type { VisitRowData } from '../visitRows';
 import VisitRow from './VisitRow';
 
@@ -29,13 +30,5 @@ export default function VisitList({
     ),
     [currentVisitId, onPressVisit],
   );
-  return (
-    <FlashList
-      {...listProps}
-      data={rows}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
-  );
+  return <List {...listProps} data={rows} keyExtractor={getRowKey} renderItem={renderRow} />;
 }

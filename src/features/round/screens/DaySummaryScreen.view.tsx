@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useCallback, type ReactElement } from 'react';
 import {
@@ -6,6 +6,7 @@ import {
   Button,
   ButtonRow,
   FloatingFooter,
+  List,
   Screen,
   Stack,
 } from '../../../components/ui';
@@ -45,7 +46,7 @@ export default function DaySummaryView({
   return (
     <Screen statusBarBackground="surfaceInverse">
       <Stack isFlexible>
-        <FlashList
+        <List
           data={rows}
           keyExtractor={row => row.visit.id}
           renderItem={renderRow}
@@ -68,7 +69,6 @@ export default function DaySummaryView({
           }
           bounces={false}
           contentContainerStyle={styles.listContent}
-          maintainVisibleContentPosition={{ disabled: true }}
         />
         <FloatingFooter>
           <ActionUndoBar onUndo={onUndo} />

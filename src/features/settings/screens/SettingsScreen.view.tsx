@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import TabHeader from '../../../components/TabHeader';
-import { CardSegment, Notice, Screen, SectionHeader } from '../../../components/ui';
+import { CardSegment, List, Notice, Screen, SectionHeader } from '../../../components/ui';
 import { toCalendarDate, type CalendarDate } from '../../../domain/dates';
 import type { Profile } from '../../../domain/documents';
 import { formatDate, formatTime } from '../../../utils/dateText';
@@ -83,7 +82,7 @@ export default function SettingsView({
   return (
     <Screen>
       <TabHeader title="Settings" overline={`Dayround ${APP_VERSION}`} hasSyncStatus={false} />
-      <FlashList
+      <List
         data={entries}
         keyExtractor={entry => entry.item.id}
         getItemType={entry => entry.item.status}
@@ -97,7 +96,6 @@ export default function SettingsView({
         )}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </Screen>
