@@ -7,6 +7,7 @@ import { buildDispatchedScenario, type DispatchedScenario } from '../data/dispat
 import { SAMPLE_PHOTO_URIS } from '../data/samplePhotos';
 import { pickCyclic } from '../data/sampleValues';
 import { flushMicrotasks, type FakePhone } from './FakePhone';
+import { overrideApi, stallRequest } from './serviceOverrides';
 
 const PHOTO_LABELS: PhotoLabel[] = ['before', 'after'];
 
@@ -94,3 +95,10 @@ export function overrideUploads(
     };
   };
 }
+
+/** For `overrideServices`: jobs arrive, but their customers never do. */
+export const STALLED_CUSTOMERS = overrideApi(api => ({
+  fetchDocuments: stallRequest,
+  subscribeToQuery: (query, observer) =>
+    query.collection === 'customers' ? () => {} : api.subscribeToQuery(query, observer),
+}));

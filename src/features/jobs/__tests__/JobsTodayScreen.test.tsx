@@ -4,6 +4,7 @@ import { buildCustomer, buildJob, buildProfile } from '../../../../dev/data/buil
 import {
   buildSingleJobScenario,
   overrideUploads,
+  STALLED_CUSTOMERS,
   submitJob,
   withdrawJob,
 } from '../../../../dev/harness/jobFixtures';
@@ -187,6 +188,18 @@ describe('the day', () => {
     await renderToday([], { network: 'neverConnected' });
 
     expect(screen.getByText('Not on this phone yet')).toBeVisible();
+  });
+
+  test('shows a customer that has not arrived as loading', async () => {
+    await renderToday([buildJob()], { overrideServices: STALLED_CUSTOMERS });
+
+    expect(screen.getByText('Loading…')).toBeVisible();
+  });
+
+  test('shows a deleted customer as unknown', async () => {
+    await renderToday([buildJob({ customer_id: 'deleted' })]);
+
+    expect(screen.getByText('Unknown customer')).toBeVisible();
   });
 
   test('renders only the row of a changed job', async () => {

@@ -8,7 +8,7 @@ import type { Job } from '../../../domain/documents';
 import { useAccountState } from '../../../store/accountStore';
 import { selectDocumentSyncStatus } from '../../../store/syncSelectors';
 import { SPACING } from '../../../theme';
-import { getCustomerName, getShortAddress } from '../../../utils/customers';
+import { useCustomerText } from '../hooks/useCustomerText';
 import JobStatusBadge from './JobStatusBadge';
 import TimeWindowColumn from './TimeWindowColumn';
 
@@ -20,7 +20,7 @@ interface JobRowProps {
 }
 
 function JobRow({ job, dateLabel, onPress }: JobRowProps): ReactElement {
-  const customer = useAccountState(state => state.documents.customers.get(job.customer_id));
+  const { name, address } = useCustomerText(job.customer_id);
   const hasDraft = useAccountState(state => state.records.jobDrafts.has(job.id));
   const syncStatus = useAccountState(state => selectDocumentSyncStatus(state, job.id));
 
@@ -33,10 +33,10 @@ function JobRow({ job, dateLabel, onPress }: JobRowProps): ReactElement {
           color={job.status === 'declined' ? 'onSurfaceVariant' : 'onSurface'}
           numberOfLines={2}
         >
-          {getCustomerName(customer)}
+          {name}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {getShortAddress(customer, 2)}
+          {address}
         </Text>
         <Stack direction="row" gap={6} isWrapping style={styles.badges}>
           <JobStatusBadge status={job.status} />

@@ -18,7 +18,7 @@ import type { Job } from '../../../domain/documents';
 import { useAccountState } from '../../../store/accountStore';
 import { selectDocumentSyncStatus } from '../../../store/syncSelectors';
 import { SIZES, SPACING } from '../../../theme';
-import { getCustomerName, getShortAddress } from '../../../utils/customers';
+import { useCustomerText } from '../hooks/useCustomerText';
 import { formatJobSchedule } from '../jobText';
 import JobStatusBadge from './JobStatusBadge';
 
@@ -32,9 +32,8 @@ interface OfferCardProps {
 
 function OfferCard({ job, isCompact, onOpen, onAccept, onDecline }: OfferCardProps): ReactElement {
   const today = useAccountState(state => state.today);
-  const customer = useAccountState(state => state.documents.customers.get(job.customer_id));
+  const { name, address } = useCustomerText(job.customer_id);
   const syncStatus = useAccountState(state => selectDocumentSyncStatus(state, job.id));
-  const name = getCustomerName(customer);
   const schedule = (
     <Text variant="secondary" color="onInverseVariant" style={styles.shrinking}>
       {formatJobSchedule(job, today)}
@@ -85,7 +84,7 @@ function OfferCard({ job, isCompact, onOpen, onAccept, onDecline }: OfferCardPro
             {name}
           </Text>
           <Text variant="secondary" color="onInverseVariant" numberOfLines={2}>
-            {getShortAddress(customer, 2)}
+            {address}
           </Text>
         </Stack>
         {job.description ? (

@@ -2,7 +2,12 @@ import { buildDispatchedScenario } from '../../../../dev/data/dispatchedScenario
 import { buildStartJob } from '../../../../dev/data/mutationBuilders';
 import { pickCyclic } from '../../../../dev/data/sampleValues';
 import { defineAppStory } from '../../../../dev/harness/defineAppStory';
-import { storeDraft, submitJob, withdrawJob } from '../../../../dev/harness/jobFixtures';
+import {
+  STALLED_CUSTOMERS,
+  storeDraft,
+  submitJob,
+  withdrawJob,
+} from '../../../../dev/harness/jobFixtures';
 import {
   FAILING_LISTENERS,
   overrideApi,
@@ -114,6 +119,8 @@ export const Empty = defineAppStory({
 export const NoJobsAtAll = defineAppStory({ scenario: { profile: scenario.profile } });
 
 export const FirstLoad = defineAppStory({ scenario, overrideServices: STALLED_LISTENERS });
+
+export const CustomersLoading = defineAppStory({ scenario, overrideServices: STALLED_CUSTOMERS });
 
 export const NotDownloaded = defineAppStory({ scenario, network: 'neverConnected' });
 
