@@ -33,8 +33,12 @@ export function findUnusedDocuments(
   );
 }
 
-/** True when the app stopped between storing a completion and deleting its draft. */
-function isDraftSubmitted(jobId: string, draft: JobDraft, outbox: readonly OutboxItem[]): boolean {
+/** True between storing a completion and deleting its draft, also if the app stopped there. */
+export function isDraftSubmitted(
+  jobId: string,
+  draft: JobDraft,
+  outbox: readonly OutboxItem[],
+): boolean {
   const photoIds = getOutboxPhotoIds(outbox);
   return (
     draft.photos.every(photo => photoIds.includes(photo.id)) &&

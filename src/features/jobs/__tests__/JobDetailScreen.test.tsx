@@ -176,6 +176,15 @@ describe('a closed job', () => {
     );
   });
 
+  test('reports no conflict while the submitted draft is still stored', async () => {
+    const { phone, job } = await renderDetail({ network: 'offline' });
+    await runAndSettle(() => storeDraft(phone, job, { notes: 'All done' }));
+
+    await runAndSettle(() => submitJob(phone, job, { notes: 'All done' }));
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   test('reports a missing photo file', async () => {
     const { phone, job } = await renderDetail({ network: 'offline' });
     await runAndSettle(() => submitJob(phone, job, { photoCount: 1 }));

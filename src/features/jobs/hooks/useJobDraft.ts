@@ -6,11 +6,12 @@ import type { PhotoFiles } from '../../../services/device';
 import { useServices } from '../../../services/ServicesContext';
 import { useAccountState } from '../../../store/accountStore';
 import { useSyncEngine } from '../../../sync/contexts';
+import { isDraftSubmitted } from '../../../sync/retention';
 import type { SyncEngine } from '../../../sync/SyncEngine';
 import { JobDraftEditor } from '../JobDraftEditor';
 
 interface JobDraftState {
-  /** Includes edits that are not stored yet. Null when there are no notes and no photos. */
+  /** Includes edits that are not stored yet. Null when it is empty or submitted. */
   draft: JobDraft | null;
   hasSaveFailed: boolean;
   editor: JobDraftEditor;
@@ -31,5 +32,12 @@ export function useJobDraft(jobId: string): JobDraftState {
   const storedDraft = useAccountState(state => state.records.jobDrafts.get(jobId));
   const draft = useStore(editor.store, state => state.unsavedDraft) ?? storedDraft;
   const hasSaveFailed = useStore(editor.store, state => state.hasSaveFailed);
-  return { draft: draft && !isDraftEmpty(draft) ? draft : null, hasSaveFailed, editor };
+  const isSubmitted = useAccountState(
+    state => draft && isDraftSubmitted(jobId, draft, state.outbox),
+  );
+  return {
+    draft: draft && !isDraftEmpty(draft) && !isSubmitted ? draft : null,
+    hasSaveFailed,
+    editor,
+  };
 }
