@@ -1,5 +1,5 @@
 import { createSelector } from 'reselect';
-import type { CalendarDate } from '../../domain/dates';
+import { getDayStart, type CalendarDate } from '../../domain/dates';
 import type { Job } from '../../domain/documents';
 import { countAssignedJobs, isJobOpen, sortJobs } from '../../domain/schedule';
 import type { AccountState } from '../../store/accountStore';
@@ -24,12 +24,27 @@ export interface JobsToday {
   dayJobs: Job[];
   /** Accepted or in progress, and dated before today. */
   overdueJobs: Job[];
+  /** Completed today, and dated before today. */
+  completedOverdueJobs: Job[];
   orphanedWork: OrphanedWork[];
   nextWorkDay: NextWorkDay | null;
 }
 
 const selectOpenJobs = createSelector([(state: AccountState) => state.documents.jobs], jobs =>
   sortJobs(Array.from(jobs.values()).filter(isJobOpen)),
+);
+
+const selectCompletedOverdueJobs = createSelector(
+  [(state: AccountState) => state.documents.jobs, (state: AccountState) => state.today],
+  (jobs, today) => {
+    const dayStartMs = getDayStart(today).getTime();
+    return sortJobs(
+      Array.from(jobs.values()).filter(
+        job =>
+          job.status === 'completed' && job.date < today && (job.completed_at ?? 0) >= dayStartMs,
+      ),
+    );
+  },
 );
 
 const selectNextWorkDay = createSelector(
@@ -71,15 +86,17 @@ export const selectJobsToday = createSelector(
   [
     selectOpenJobs,
     (state: AccountState) => selectDayJobs(state, state.today),
+    selectCompletedOverdueJobs,
     selectOrphanedWork,
     selectNextWorkDay,
     (state: AccountState) => state.today,
   ],
-  (openJobs, dayJobs, orphanedWork, nextWorkDay, today): JobsToday => ({
+  (openJobs, dayJobs, completedOverdueJobs, orphanedWork, nextWorkDay, today): JobsToday => ({
     today,
     offers: openJobs.filter(job => job.status === 'offered'),
     dayJobs: dayJobs.filter(job => job.status !== 'offered'),
     overdueJobs: openJobs.filter(job => job.status !== 'offered' && job.date < today),
+    completedOverdueJobs,
     orphanedWork,
     nextWorkDay,
   }),

@@ -12,7 +12,7 @@ export type TodayItem = { key: string } & (
   | { type: 'header'; title: string; detail?: string }
   | ({ type: 'job'; job: Job } & RowPosition)
   | ({ type: 'orphanedWork'; work: OrphanedWork } & RowPosition)
-  /** Stands for the day's jobs while they are not downloaded, or when there are none. */
+  /** Replaces the day's jobs while they are not downloaded, or when there are none. */
   | { type: 'placeholder' }
 );
 
@@ -41,7 +41,7 @@ function formatProgress(jobs: Job[]): string | undefined {
 
 /** Flattens Today's sections into the items of one virtualised list. */
 export function buildTodayItems(jobsToday: JobsToday, isLoaded: boolean): TodayItem[] {
-  const { today, offers, dayJobs, overdueJobs, orphanedWork } = jobsToday;
+  const { today, offers, dayJobs, overdueJobs, completedOverdueJobs, orphanedWork } = jobsToday;
   const isDayEmpty = dayJobs.length === 0 && !offers.some(job => job.date === today);
   const offerItems = offers.map((job, index): TodayItem => ({
     type: index === 0 ? 'offer' : 'compactOffer',
@@ -62,6 +62,7 @@ export function buildTodayItems(jobsToday: JobsToday, isLoaded: boolean): TodayI
     ...buildSection('Your jobs', formatProgress(dayJobs), buildJobRows(dayJobs)),
     ...placeholderItems,
     ...buildSection('Still open', 'From earlier days', buildJobRows(overdueJobs)),
+    ...buildSection('Finished today', 'From earlier days', buildJobRows(completedOverdueJobs)),
     ...buildSection('Kept on this phone', undefined, orphanedWorkRows),
   ];
 }

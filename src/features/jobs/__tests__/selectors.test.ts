@@ -73,6 +73,14 @@ test('lists only the unfinished jobs of earlier days as overdue', async () => {
   expect(getItemKeys()).toEqual(['placeholder', 'Still open', 'job/accepted', 'job/started']);
 });
 
+test('still lists an overdue job on the day that it is completed', async () => {
+  const [job] = await startWithJobs({ id: 'overdue', date: '2027-01-11' });
+
+  await submitJob(phone, job, {});
+
+  expect(getItemKeys()).toEqual(['placeholder', 'Finished today', 'job/overdue']);
+});
+
 test('skips a day of declined jobs when finding the next work day', async () => {
   await startWithJobs(
     { date: '2027-01-18' },

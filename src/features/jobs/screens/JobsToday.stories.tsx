@@ -69,6 +69,12 @@ export const OpenWindowsAndOverdue = defineAppStory({
   },
 });
 
+export const OverdueCompletedOffline = defineAppStory({
+  scenario: { ...scenario, jobs: [getJob(0, { date: addCalendarDays(today, -1) }), getJob(1)] },
+  network: 'offline',
+  preparePhone: phone => submitJob(phone, getJob(0), {}),
+});
+
 export const OrphanedWork = defineAppStory({
   scenario: { ...scenario, jobs: scenario.jobs.slice(0, 4) },
   network: 'offline',
