@@ -42,7 +42,7 @@ const REJECTION_TEXTS: Record<RejectionCode, RejectionText> = {
   },
   more_than_owed: { title: 'More than owed', message: 'They owe less than this now.' },
   photo_file_missing: {
-    title: 'This photo is missing',
+    title: 'A photo is missing',
     message: 'It’s no longer on this phone. The rest of the job is not affected.',
   },
   invalid_document: {

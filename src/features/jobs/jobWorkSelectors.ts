@@ -13,7 +13,7 @@ export type UploadStatus = 'pending' | 'uploading' | 'uploaded' | 'failed' | 'mi
 
 type SubmittedPhoto = (LocalPhoto | Photo) & { uploadStatus: UploadStatus };
 
-/** Submitted notes and photos that the server refused or will refuse. They are in the outbox. */
+/** Submitted notes and photos that the server rejected or will reject. They are in the outbox. */
 interface RejectedWork {
   notes: string;
   photos: LocalPhoto[];
@@ -23,7 +23,7 @@ interface RejectedWork {
   isRetryable: boolean;
 }
 
-/** A job's photos, and what has become of the worker's submission. */
+/** A job's photos, and the status of the worker's submission. */
 export interface JobWork {
   /** The job is open, and no rejected completion has to be resolved first. */
   isEditable: boolean;

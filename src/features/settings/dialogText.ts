@@ -39,7 +39,10 @@ export function describeUnblockedEntries(
   if (entries.length > MAX_NAMED_ENTRY_COUNT) {
     lines.push(`and ${entries.length - MAX_NAMED_ENTRY_COUNT} more`);
   }
-  return { title: `${entries.length} waiting behind it will send`, message: lines.join('\n') };
+  return {
+    title: `${entries.length} waiting behind it will be tried next`,
+    message: lines.join('\n'),
+  };
 }
 
 export function getDiscardText(effects: DiscardEffects, formatMoney: MoneyFormatter): DialogText {
@@ -83,7 +86,7 @@ export function getSignOutText(losses: SignOutLosses): DialogText {
   }
   const isOneKind = counts.length === 1;
   return {
-    title: isOneKind ? `${list} haven’t been sent` : `${totalCount} things haven’t been sent`,
+    title: isOneKind ? `${list} haven’t been sent` : 'Some work hasn’t been sent',
     message: `If you sign out now, ${isOneKind ? 'they' : list} will be lost.`,
     cancelLabel,
     confirmLabel: 'Sign out and lose them',

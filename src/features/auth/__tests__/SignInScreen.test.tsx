@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../../dev/data/builders';
 import { TEST_PASSWORD } from '../../../../dev/data/testAccounts';
 import { stallRequest } from '../../../../dev/harness/serviceOverrides';
@@ -121,6 +121,16 @@ test('sends a reset link to the typed email', async () => {
 
   expect(sendPasswordReset).toHaveBeenCalledWith(profile.email);
   expect(screen.getByText('Check your email')).toBeOnTheScreen();
+});
+
+test('clears the reset sheet’s error when its email changes', async () => {
+  await renderSignIn();
+  await pressButton('Forgot password?');
+  await pressButton('Send reset link');
+
+  fireEvent.changeText(screen.getAllByLabelText('Email').at(-1), profile.email);
+
+  expect(screen.queryByText('Enter your email.')).toBeNull();
 });
 
 test('closes the reset sheet', async () => {

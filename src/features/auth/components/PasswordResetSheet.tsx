@@ -16,6 +16,11 @@ function PasswordResetForm({ initialEmail, onClose }: PasswordResetSheetProps): 
   const [error, setError] = useState<string | null>(null);
   const [status, setStatus] = useState<'editing' | 'sending' | 'sent'>('editing');
 
+  function handleChangeEmail(text: string): void {
+    setEmail(text);
+    setError(null);
+  }
+
   async function handleSubmit(): Promise<void> {
     const emailError = getEmailError(email);
     setError(emailError);
@@ -51,7 +56,7 @@ function PasswordResetForm({ initialEmail, onClose }: PasswordResetSheetProps): 
         value={email}
         error={error}
         returnKeyType="send"
-        onChangeText={setEmail}
+        onChangeText={handleChangeEmail}
         onSubmitEditing={handleSubmit}
       />
       <Button

@@ -120,7 +120,7 @@ describe('an open job', () => {
     expect(phone.getState().records.jobDrafts.get(job.id).photos).toHaveLength(1);
   });
 
-  test('refuses an eleventh photo from the camera button', async () => {
+  test('rejects an eleventh photo from the camera button', async () => {
     const { phone, job } = await renderDetail();
     await runAndSettle(() => storeDraft(phone, job, { photoCount: 10 }));
 
@@ -192,7 +192,7 @@ describe('a closed job', () => {
 
     await runAndSettle(() => phone.setOnline(true));
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/^This photo is missing/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/^A photo is missing/);
   });
 });
 

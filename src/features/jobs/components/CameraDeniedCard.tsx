@@ -32,7 +32,7 @@ export default function CameraDeniedCard({
           {TITLE}
         </Text>
         <Text variant="secondary" align="center">
-          {'Allow it in your phone’s settings to take photos.\nYou can still submit your notes.'}
+          Allow it in your phone’s settings to take photos. You can still submit your notes.
         </Text>
       </Stack>
       <ButtonRow>

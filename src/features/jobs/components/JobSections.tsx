@@ -35,7 +35,7 @@ export default function JobSections({
     >
       <PhotoGrid
         photos={officePhotos}
-        noun="Office photo"
+        labelPrefix="Office photo"
         onOpen={photoId => onOpenPhoto('office', photoId)}
       />
     </NotesSection>

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Loader from 'lucide-react-native/icons/loader';
 import X from 'lucide-react-native/icons/x';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, Icon, Touchable, type BadgeProps } from '../../../components/ui';
@@ -26,8 +26,8 @@ const BADGE_MAX_FONT_SCALE = 1.2;
 
 interface PhotoGridProps {
   photos: (LocalPhoto & { uploadStatus?: UploadStatus })[];
-  /** What screen readers call each photo. */
-  noun?: string;
+  /** Precedes each photo's number in its accessibility label. */
+  labelPrefix?: string;
   onOpen: (photoId: string) => void;
   onRemove?: (photoId: string) => unknown;
 }
@@ -35,7 +35,7 @@ interface PhotoGridProps {
 /** Square thumbnails, three to a row. Renders nothing when there are no photos. */
 export default function PhotoGrid({
   photos,
-  noun = 'Photo',
+  labelPrefix = 'Photo',
   onOpen,
   onRemove,
 }: PhotoGridProps): ReactElement | null {
@@ -49,7 +49,7 @@ export default function PhotoGrid({
       {photos.map((photo, index) => {
         const labelText = photo.label && PHOTO_LABEL_TEXTS[photo.label];
         const uploadBadge = photo.uploadStatus && UPLOAD_BADGES[photo.uploadStatus];
-        const nameParts = [`${noun} ${index + 1}`, labelText, uploadBadge?.label];
+        const nameParts = [`${labelPrefix} ${index + 1}`, labelText, uploadBadge?.label];
         return (
           <View key={photo.id} style={styles.cell}>
             <Touchable
@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(colors => ({
   image: { aspectRatio: 1, borderRadius: RADII.control },
   badges: {
     position: 'absolute',
-    inset: 5,
+    inset: 4,
     flexDirection: 'column-reverse',
     alignItems: 'flex-start',
     justifyContent: 'space-between',

@@ -8,7 +8,7 @@ import { usePhotoUri } from '../hooks/usePhotoUri';
 
 interface PhotoImageProps {
   photo: LocalPhoto;
-  /** Shown under the icon that stands for a photo which cannot be loaded. */
+  /** Shown under the fallback icon when the photo cannot be loaded. */
   fallbackText?: string;
   /** Must give the image its size. */
   style: StyleProp<ViewStyle>;
@@ -48,6 +48,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.controlGap,
+    padding: SPACING.controlGap,
     overflow: 'hidden',
     backgroundColor: colors.outlineVariant,
   },

@@ -25,7 +25,7 @@ export interface JobState extends JobLookup {
   customer: Customer | undefined;
 }
 
-/** Asks the server about a job that the phone knows nothing of, as when a push arrives first. */
+/** Reads an uncached job from the server, as when a push message arrives before the snapshot. */
 function useServerLookup(jobId: string, isEnabled: boolean): JobLookup {
   const engine = useSyncEngine();
   const isOnline = useAccountState(selectIsOnline);

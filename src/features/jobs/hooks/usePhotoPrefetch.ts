@@ -6,7 +6,7 @@ import { selectIsOnline } from '../../../store/syncSelectors';
 import { selectOpenJobPhotos } from '../jobWorkSelectors';
 import { prefetchPhoto } from '../photoUrlCache';
 
-/** Downloads the photos of the next jobs while there is signal, so that they show without it. */
+/** Downloads the photos of open jobs while online, so that they show offline. */
 export function usePhotoPrefetch(): void {
   const { mediaStore } = useServices();
   const photos = useAccountState(useShallow(selectOpenJobPhotos));

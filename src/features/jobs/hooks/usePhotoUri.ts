@@ -12,7 +12,7 @@ interface PhotoUri {
   reportLoadError: () => void;
 }
 
-/** Prefers the phone's own file to the uploaded copy, and looks again when the signal returns. */
+/** Prefers the local file to the uploaded copy, and retries when `isOnline` changes. */
 export function usePhotoUri(photo: LocalPhoto | Photo): PhotoUri {
   const { photoFiles, mediaStore } = useServices();
   const uid = useAccountState(state => state.profile.id);

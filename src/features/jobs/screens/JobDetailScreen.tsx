@@ -44,12 +44,11 @@ export function JobDetail({ jobId, jobState, onBack }: JobDetailProps): ReactEle
   );
 }
 
-function LiveJobDetail({ jobId }: { jobId: string }): ReactElement {
-  const navigation = useNavigation();
-  return <JobDetail jobId={jobId} jobState={useJob(jobId)} onBack={navigation.goBack} />;
-}
-
-export default function JobDetailScreen({ route }: StackScreenProps<'JobDetail'>): ReactElement {
-  // Navigating to another job from a toast changes the params of this same screen.
-  return <LiveJobDetail key={route.params.jobId} jobId={route.params.jobId} />;
+export default function JobDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'JobDetail'>): ReactElement {
+  const { jobId } = route.params;
+  const jobState = useJob(jobId);
+  return <JobDetail jobId={jobId} jobState={jobState} onBack={navigation.goBack} />;
 }

@@ -16,7 +16,10 @@ export default function ProfileCard({ profile }: { profile: Profile }): ReactEle
       <Stack direction="row" justify="space-between" gap={SPACING.controlGap} isFlexible isWrapping>
         <Stack gap={2} style={styles.identity}>
           <Text variant="rowTitle">{profile.name}</Text>
-          <Text variant="secondary">{profile.email}</Text>
+          {/* An email address has no spaces to wrap at. */}
+          <Text variant="secondary" maxFontSizeMultiplier={1.5}>
+            {profile.email}
+          </Text>
         </Stack>
         <Badge label={ROLE_LABELS[profile.role]} variant="primary" />
       </Stack>

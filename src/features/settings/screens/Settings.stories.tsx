@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { buildCustomer, buildJob, buildProfile, buildVisit } from '../../../../dev/data/builders';
 import {
   buildCompleteJob,
@@ -12,7 +13,6 @@ import { defineAppStory } from '../../../../dev/harness/defineAppStory';
 import type { FakeAppOptions } from '../../../../dev/harness/FakeApp';
 import type { FakePhone } from '../../../../dev/harness/FakePhone';
 import { STALLED_LISTENERS } from '../../../../dev/harness/serviceOverrides';
-import type { ReactElement } from 'react';
 import type { PayloadOf } from '../../../domain/mutations/mutation';
 import { useAccountState } from '../../../store/accountStore';
 import DiscardDialog from '../components/DiscardDialog';
@@ -21,18 +21,18 @@ import { selectDiscardEffects } from '../selectors';
 
 export default { title: 'Settings/Settings' };
 
-const debtor = buildCustomer({ balance_pence: 2000 });
-const neighbour = buildCustomer({ name: 'Claire Dunn', address: '22 The Avenue, Roundhay' });
-const debtorVisit = buildVisit({ customer_id: debtor.id });
-const neighbourVisit = buildVisit({ customer_id: neighbour.id, seq: 2 });
-const job = buildJob({ customer_id: neighbour.id, status: 'in_progress' });
+const firstCustomer = buildCustomer({ balance_pence: 2000 });
+const secondCustomer = buildCustomer({ name: 'Claire Dunn', address: '22 The Avenue, Roundhay' });
+const firstVisit = buildVisit({ customer_id: firstCustomer.id });
+const secondVisit = buildVisit({ customer_id: secondCustomer.id, seq: 2 });
+const job = buildJob({ customer_id: secondCustomer.id, status: 'in_progress' });
 
 const roundOptions: FakeAppOptions = {
   tab: 'Settings',
   scenario: {
     profile: buildProfile(),
-    customers: [debtor, neighbour],
-    visits: [debtorVisit, neighbourVisit],
+    customers: [firstCustomer, secondCustomer],
+    visits: [firstVisit, secondVisit],
   },
 };
 
@@ -40,7 +40,7 @@ const dispatchedOptions: FakeAppOptions = {
   tab: 'Settings',
   scenario: {
     profile: buildProfile({ name: 'Alex Morgan', role: 'dispatched' }),
-    customers: [neighbour],
+    customers: [secondCustomer],
     jobs: [job],
   },
 };
@@ -51,20 +51,20 @@ async function rejectPayment(
   fields?: Partial<PayloadOf<'recordPayment'>>,
 ): Promise<void> {
   await phone.setOnline(false);
-  await phone.enqueueAction([buildRecordPayment(debtor, fields)]);
-  phone.server.updateDocument('customers', debtor.id, { balance_pence: serverBalancePence });
+  await phone.enqueueAction([buildRecordPayment(firstCustomer, fields)]);
+  phone.server.updateDocument('customers', firstCustomer.id, { balance_pence: serverBalancePence });
   await phone.setOnline(true);
 }
 
 async function rejectPaymentThenSkipOffline(phone: FakePhone): Promise<void> {
   await rejectPayment(phone, 1800);
   await phone.setOnline(false);
-  await phone.enqueueAction([buildSkipVisit(neighbourVisit)]);
+  await phone.enqueueAction([buildSkipVisit(secondVisit)]);
 }
 
 async function rejectPaymentThenCompleteVisit(phone: FakePhone): Promise<void> {
   await rejectPayment(phone, 0);
-  await phone.enqueueAction([buildCompleteVisit(debtorVisit), buildRecordPayment(debtor)]);
+  await phone.enqueueAction([buildCompleteVisit(firstVisit), buildRecordPayment(firstCustomer)]);
 }
 
 function completeJob(phone: FakePhone): Promise<string> {
@@ -107,8 +107,8 @@ export const RejectedMove = defineAppStory({
   ...roundOptions,
   network: 'offline',
   async preparePhone(phone) {
-    await phone.enqueueAction([buildMoveVisit(debtorVisit), buildMoveVisit(neighbourVisit)]);
-    phone.server.updateDocument('visits', neighbourVisit.id, { status: 'done' });
+    await phone.enqueueAction([buildMoveVisit(firstVisit), buildMoveVisit(secondVisit)]);
+    phone.server.updateDocument('visits', secondVisit.id, { status: 'done' });
     await phone.setOnline(true);
   },
 });
