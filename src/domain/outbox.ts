@@ -45,14 +45,23 @@ export function findBlockers(items: readonly OutboxItem[]): ReadonlyMap<string, 
   return blockerByItemId;
 }
 
-/** Ignores action_id, because a photo that was still being resized at Submit has its own action. */
-function isPhotoOfCompletion(photoItem: OutboxItem, completion: OutboxItem): boolean {
-  return (
-    photoItem.kind === 'uploadPhoto' &&
-    completion.kind === 'completeJob' &&
-    photoItem.payload.job_id === completion.payload.job_id &&
-    photoItem.sequence > completion.sequence
-  );
+/**
+ * Maps the id of each photo upload to the latest completion of its job before it. Ignores
+ * action_id, because a photo that was still being resized at Submit has its own action.
+ */
+function findPhotoCompletions(
+  items: readonly OutboxItem[],
+): ReadonlyMap<string, OutboxItem | undefined> {
+  const completionByItemId = new Map<string, OutboxItem | undefined>();
+  const completionByJobId = new Map<string, OutboxItem>();
+  for (const item of items) {
+    if (item.kind === 'completeJob') {
+      completionByJobId.set(item.payload.job_id, item);
+    } else if (item.kind === 'uploadPhoto') {
+      completionByItemId.set(item.id, completionByJobId.get(item.payload.job_id));
+    }
+  }
+  return completionByItemId;
 }
 
 /** The photo uploads in `items` whose job completion is no longer pending or failed in `outbox`. */
@@ -60,12 +69,13 @@ export function findPhotosOfSentCompletions(
   items: readonly OutboxItem[],
   outbox: readonly OutboxItem[],
 ): OutboxItem<'uploadPhoto'>[] {
-  const completions = outbox.filter(
-    item => item.kind === 'completeJob' && item.status !== 'acknowledged',
-  );
+  const completions = findPhotoCompletions(outbox);
   return items
     .filter(item => item.kind === 'uploadPhoto')
-    .filter(item => !completions.some(completion => isPhotoOfCompletion(item, completion)));
+    .filter(item => {
+      const completion = completions.get(item.id);
+      return !completion || completion.status === 'acknowledged';
+    });
 }
 
 /** `item` itself and, for a job completion, the photos that were submitted with it. */
@@ -73,7 +83,8 @@ export function findItemsDiscardedWith(
   items: readonly OutboxItem[],
   item: OutboxItem,
 ): OutboxItem[] {
-  return [item, ...items.filter(other => isPhotoOfCompletion(other, item))];
+  const completions = findPhotoCompletions(items);
+  return [item, ...items.filter(other => completions.get(other.id)?.id === item.id)];
 }
 
 export function getOutboxPhotoIds(items: readonly OutboxItem[]): string[] {
