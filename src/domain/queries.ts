@@ -36,7 +36,7 @@ export const CUSTOMERS_QUERY: DocumentQuery = {
   filters: [],
 };
 
-export const ROUNDS_QUERY: DocumentQuery = { key: 'rounds', collection: 'rounds', filters: [] };
+const ROUNDS_QUERY: DocumentQuery = { key: 'rounds', collection: 'rounds', filters: [] };
 
 /** The jobs or visits, by `role`, of the Monday-start week that contains `date`. */
 export function buildWeekQuery(role: Role, date: CalendarDate): DocumentQuery {

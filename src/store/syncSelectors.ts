@@ -45,7 +45,7 @@ export function selectDocumentSyncStatus(
   return selectSyncStatusByDocumentId(state).get(documentId) ?? null;
 }
 
-export const selectBaseQueryKeys = createSelector(
+const selectBaseQueryKeys = createSelector(
   [(state: AccountState) => state.profile, (state: AccountState) => state.today],
   (profile, today) => buildBaseQueries(profile, today).map(query => query.key),
 );

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import type { Schema } from '../../domain/schemas';
 
 /** A change to any stored shape needs a new version and a migration in decodeValue. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
