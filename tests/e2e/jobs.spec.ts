@@ -128,7 +128,7 @@ test('a double tap on Submit does not open the tab under it', async ({ page }) =
   await openCompleteJob(page);
   await getButton(page, 'All done').click();
 
-  await doubleTap(getButton(page, 'Submit'));
+  await doubleTap(getButton(page, 'Submit'), page.getByRole('tab', { name: 'Calendar' }));
 
   await waitUntilSynced(page);
   await expect(page.getByRole('tab', { selected: true })).toHaveText('Today');

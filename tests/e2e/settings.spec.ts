@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { buildCustomer, buildProfile } from '../../dev/data/builders';
 import { findDocuments, updateDocument } from '../../dev/server/emulatorAdmin';
 import {
+  doubleTap,
   getButton,
   getVisibleText,
   openTab,
@@ -49,6 +50,12 @@ test('Sign out is blocked while an update is pending', async ({ page }) => {
   await getButton(page, 'Stay signed in').click();
 
   await expect(getVisibleText(page, '1 update to send')).toBeVisible();
+});
+
+test('a double tap on Sign out does not confirm the loss', async ({ page }) => {
+  await doubleTap(getButton(page, 'Sign out'), getButton(page, 'Sign out and lose it'));
+
+  await expect(getButton(page, 'Stay signed in')).toBeEnabled();
 });
 
 test('an update that is discarded at sign-out is never sent', async ({ page }) => {

@@ -20,13 +20,14 @@ export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name }).click();
 }
 
-/** Taps one point twice, slowly enough for the first tap to have changed what is there. */
-export async function doubleTap(locator: Locator) {
-  await locator.click();
-  const page = locator.page();
-  await page.waitForTimeout(100);
-  await page.mouse.down();
-  await page.mouse.up();
+/** Clicks `first`, then the position of `second`, with no time passing in the page. */
+export async function doubleTap(first: Locator, second: Locator) {
+  const { clock } = first.page();
+  await clock.pauseAt(Date.now() + 10_000);
+  await first.click();
+  await expect(second).toBeVisible();
+  await second.click({ force: true });
+  await clock.resume();
 }
 
 export async function submitCredentials(page: Page, email: string, password = TEST_PASSWORD) {
