@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { buildDayScenario } from '../../dev/data/dayScenario';
 import { findDocuments } from '../../dev/server/emulatorAdmin';
+import { GUARD_DURATION_MS } from '../../src/components/ui/useTapGuard';
 import { addCalendarDays, getToday } from '../../src/domain/dates';
 import {
   getButton,
@@ -16,10 +17,12 @@ function getHeading(page, name) {
   return page.getByRole('heading', { name, exact: true });
 }
 
-/** Waits for the card of visit `visitNumber`, then clicks each button. */
+/** Waits for the card of visit `visitNumber`, then clicks each button, skipping its tap guard. */
 async function clickVisitButtons(page, visitNumber, ...buttonNames) {
   await expect(getHeading(page, `${visitNumber} Mill Lane`)).toBeVisible();
   for (const name of buttonNames) {
+    await getButton(page, name).waitFor();
+    await page.clock.fastForward(GUARD_DURATION_MS);
     await getButton(page, name).click();
   }
 }
@@ -42,6 +45,10 @@ async function readCustomerRecords(profile, scenario) {
       .map(payment => `${payment.method} ${payment.amount_pence}`),
   }));
 }
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+test.beforeEach(({ page }) => page.clock.install());
 
 test('signing in with a round account opens Today with that day’s visits', async ({ page }) => {
   const tomorrow = addCalendarDays(getToday(), 1);
