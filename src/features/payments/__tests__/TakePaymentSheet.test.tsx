@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildCompleteVisit, buildSkipVisit } from '../../../../dev/data/mutationBuilders';
+import {
+  buildCompleteVisit,
+  buildRecordPayment,
+  buildSkipVisit,
+} from '../../../../dev/data/mutationBuilders';
 import {
   enterText,
   pressButton,
@@ -148,6 +152,14 @@ test('does not complete a done visit again', async () => {
   await pressButton('Record £38 cash');
 
   expect(getOutboxKinds(phone)).toEqual(['recordPayment']);
+});
+
+test('warns that a rejected payment is missing from the amount', async () => {
+  const payment = buildRecordPayment({ id: visit.customer_id }, { amount_pence: 9900 });
+
+  await renderSheet({ preparePhone: phone => phone.enqueueAction([payment], { isForced: true }) });
+
+  expect(screen.getByText(/this amount may be wrong/)).toBeOnTheScreen();
 });
 
 test('records a bank transfer', async () => {

@@ -88,6 +88,17 @@ export const BalanceOnly = defineAppStory({
   overlay: <TakePaymentSheet {...sheetProps} visitId={null} />,
 });
 
+export const VisitOnly = defineAppStory({
+  ...options,
+  scenario: { ...options.scenario, customers: [{ ...customer, balance_pence: 0 }] },
+});
+
+export const AfterRejectedPayment = defineAppStory({
+  ...options,
+  preparePhone: phone =>
+    phone.enqueueAction([buildRecordPayment(customer, { amount_pence: 3000 })], { isForced: true }),
+});
+
 export const ZeroBalance = defineAppStory({
   ...options,
   preparePhone: phone =>

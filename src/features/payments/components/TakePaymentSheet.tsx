@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { Notice } from '../../../components/ui';
 import { useServices } from '../../../services/ServicesContext';
+import { useAccountState } from '../../../store/accountStore';
+import { selectDocumentSyncStatus } from '../../../store/syncSelectors';
 import { usePaymentForm, type PaymentFormOptions } from '../hooks/usePaymentForm';
 import { useUnresolvedCharges } from '../hooks/useUnresolvedCharges';
 import CustomerSheet from './CustomerSheet';
@@ -16,7 +19,20 @@ interface TakePaymentSheetProps {
 
 function PaymentForm(options: PaymentFormOptions): ReactElement {
   const form = usePaymentForm(options);
-  return <PaymentFormView form={form} />;
+  const hasRejectedItem = useAccountState(
+    state => selectDocumentSyncStatus(state, options.customerId) === 'failed',
+  );
+  return (
+    <>
+      {hasRejectedItem && (
+        <Notice
+          variant="warning"
+          message="An earlier update wasn’t sent, so this amount may be wrong. Check Settings first."
+        />
+      )}
+      <PaymentFormView form={form} />
+    </>
+  );
 }
 
 export default function TakePaymentSheet({
