@@ -68,7 +68,9 @@ const selectOrphanedWork = createSelector(
     const customerIdByJobId = new Map<string, string>();
     drafts.forEach((draft, jobId) => customerIdByJobId.set(jobId, draft.customer_id));
     for (const { kind, status, payload } of outbox) {
-      if (kind === 'completeJob' && (status === 'failed' || !jobs.has(payload.job_id))) {
+      const isRejectedCompletion = kind === 'completeJob' && status === 'failed';
+      const holdsWork = kind === 'completeJob' || kind === 'uploadPhoto';
+      if (holdsWork && (isRejectedCompletion || !jobs.has(payload.job_id))) {
         customerIdByJobId.set(payload.job_id, payload.customer_id);
       }
     }

@@ -120,3 +120,16 @@ test('lists a completion whose job was withdrawn before it was sent', async () =
 
   expect(getItemKeys()).toEqual(['placeholder', 'Kept on this phone', 'orphanedWork/withdrawn']);
 });
+
+test('lists the photos of a deleted job when there is no MediaStore', async () => {
+  const job = buildJob({ id: 'deleted' });
+  phone = await FakePhone.startPhone({
+    scenario: { profile: buildProfile({ role: 'dispatched' }), jobs: [job] },
+    overrideServices: () => ({ mediaStore: null }),
+  });
+  await submitJob(phone, job, { photoCount: 1 });
+
+  await withdrawJob(phone, job);
+
+  expect(getItemKeys()).toEqual(['placeholder', 'Kept on this phone', 'orphanedWork/deleted']);
+});
