@@ -31,7 +31,9 @@ export async function startVendorServer(): Promise<Server> {
   const app = express().use(cors({ origin: /^http:\/\/(127\.0\.0\.1|localhost):\d+$/ }));
   app
     .route('/media/:key')
-    .get((request, response) => response.sendFile(getMediaFilePath(request.params.key)))
+    .get((request, response) =>
+      response.sendFile(getMediaFilePath(request.params.key), { maxAge: '1d' }),
+    )
     .put(express.raw({ type: () => true, limit: '20mb' }), async (request, response) => {
       await writeFile(getMediaFilePath(request.params.key), request.body);
       response.sendStatus(204);
