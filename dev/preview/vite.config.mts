@@ -7,5 +7,10 @@ export default defineConfig({
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
   // Pre-bundling skips Babel, and this package's gallery throws without the worklets plugin.
   optimizeDeps: { exclude: ['react-native-zoom-toolkit'] },
-  build: { outDir: '../../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 5000 },
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 5000,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
 });
