@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui';
 import type { Visit } from '../../../domain/documents';
@@ -12,7 +12,7 @@ interface MapPinProps {
   isCurrent: boolean;
 }
 
-export default function MapPin({ status, visitNumber, isCurrent }: MapPinProps): ReactElement {
+function MapPin({ status, visitNumber, isCurrent }: MapPinProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={isCurrent && styles.currentFrame}>
@@ -29,6 +29,8 @@ export default function MapPin({ status, visitNumber, isCurrent }: MapPinProps):
     </View>
   );
 }
+
+export default memo(MapPin);
 
 const useStyles = createThemedStyles(colors => ({
   currentFrame: {
