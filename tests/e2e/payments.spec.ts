@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { buildCharge, buildChargedCustomer } from '../../dev/data/balanceBuilders';
 import { buildProfile, buildVisit } from '../../dev/data/builders';
 import { findDocuments, readDocument } from '../../dev/server/emulatorAdmin';
+import { UNDO_WINDOW_MS } from '../../src/sync/timing';
 import {
   getButton,
   getVisibleText,
@@ -50,12 +51,14 @@ async function readBalancePence(customerId: string) {
 test('a £20 cash payment for a done £20 visit removes the customer from the Owed list', async ({
   page,
 }) => {
+  await page.clock.install();
   const customerId = await openTakePayment(page, 2000);
 
   await getButton(page, 'Record £20 cash').click();
   await getButton(page, 'Back').click();
 
   await expect(getVisibleText(page, 'Everyone’s paid up.')).toBeVisible();
+  await page.clock.fastForward(UNDO_WINDOW_MS);
   await expect.poll(() => readBalancePence(customerId)).toBe(0);
   expect(await findPayments(customerId)).toMatchObject([{ amount_pence: 2000, method: 'cash' }]);
 });

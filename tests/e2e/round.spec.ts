@@ -3,6 +3,7 @@ import { buildDayScenario } from '../../dev/data/dayScenario';
 import { findDocuments } from '../../dev/server/emulatorAdmin';
 import { GUARD_DURATION_MS } from '../../src/components/ui/useTapGuard';
 import { addCalendarDays, getToday } from '../../src/domain/dates';
+import { UNDO_WINDOW_MS } from '../../src/sync/timing';
 import {
   getButton,
   getVisibleText,
@@ -84,6 +85,7 @@ test('Move remaining puts the visits on tomorrow in order and shows them as move
   await getButton(page, 'Move 2 stops to tomorrow').click();
 
   await expect(getVisitRows(page)).toHaveText([/Paid/, /Moved to/, /Moved to/]);
+  await page.clock.fastForward(UNDO_WINDOW_MS);
   await waitUntilSynced(page);
   const visits = await findDocuments('visits', { org_id: profile.org_id, date: tomorrow });
   const customerNames = visits
@@ -108,6 +110,7 @@ test('a round worked to its summary leaves the right balances', async ({ page })
   await expect(getHeading(page, 'That’s the round done')).toBeVisible();
   await expect(page.getByLabel('£20 collected')).toBeVisible();
   await expect(page.getByLabel('£8 owed from today')).toBeVisible();
+  await page.clock.fastForward(UNDO_WINDOW_MS);
   await waitUntilSynced(page);
   expect(await readCustomerRecords(profile, scenario)).toEqual([
     { balancePence: 1800, visits: [`${today} done 2000`], payments: ['cash 2000'] },
