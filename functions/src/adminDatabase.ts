@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { FieldValue, Timestamp, type Firestore } from 'firebase-admin/firestore';
 import { getDocumentPath } from '../../src/domain/documentKeys';
 import { toFirestoreData, type TimestampFactory } from '../../src/domain/documentWrites';
@@ -14,8 +15,12 @@ export function createAdminDatabase(firestore: Firestore): AdminDatabase {
   return {
     commitPlan(computePlan) {
       return firestore.runTransaction(async transaction => {
+        // Combines the plan's concurrent reads into one request.
+        const snapshotLoader = new DataLoader((paths: readonly string[]) =>
+          transaction.getAll(...paths.map(path => firestore.doc(path))),
+        );
         const plan = await planFromServerData(computePlan, async key => {
-          const snapshot = await transaction.get(firestore.doc(getDocumentPath(key)));
+          const snapshot = await snapshotLoader.load(getDocumentPath(key));
           return snapshot.data();
         });
         for (const write of getWrites(plan)) {
