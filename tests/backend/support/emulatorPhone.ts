@@ -13,6 +13,10 @@ import { generateId } from '../../../src/utils/ids';
 
 setLogLevel('silent');
 
+// Under load the Firestore emulator sometimes corrupts a gRPC listen stream ("Received message
+// larger than max"), or fails a write while a listener is being cancelled.
+jest.retryTimes(2, { logErrorsBeforeRetry: true });
+
 const cleanups: (() => Promise<void>)[] = [];
 
 afterEach(() => Promise.all(cleanups.splice(0).map(cleanUp => cleanUp())));
