@@ -50,18 +50,19 @@ export class SteppedNetwork {
     { canDuplicate = false } = {},
   ) {
     return new Promise<T>((resolve, reject) => {
-      const fail = () => this.killSignal.aborted || reject(new Error('Injected network failure'));
+      const failRequest = () =>
+        this.killSignal.aborted || reject(new Error('Injected network failure'));
       const deferResponse = (response: T) =>
         this.events.pending.push({
           kind: `${access}Response`,
           complete: () => this.killSignal.aborted || resolve(response),
-          fail,
+          fail: failRequest,
         });
       const kind = `${access}Request` as const;
       this.events.pending.push({
         kind,
         complete: () => handleRequest().then(deferResponse),
-        fail,
+        fail: failRequest,
         duplicate: canDuplicate ? { kind, complete: handleRequest, fail() {} } : undefined,
       });
     });

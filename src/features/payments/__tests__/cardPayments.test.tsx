@@ -112,9 +112,9 @@ test('shows the reference when the balance drops during the charge', async () =>
 });
 
 test('asks about a charge without an outcome before it takes another payment', async () => {
-  const charge = () => Promise.reject(new Error('The connection was reset'));
+  const rejectCharge = () => Promise.reject(new Error('The connection was reset'));
 
-  await startCharge({ overrideServices: () => ({ paymentGateway: { charge } }) });
+  await startCharge({ overrideServices: () => ({ paymentGateway: { charge: rejectCharge } }) });
 
   expect(screen.getByText('Did the £38 card payment go through?')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Amount')).toBeNull();
